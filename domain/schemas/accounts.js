@@ -1,0 +1,76 @@
+import * as z from 'zod';
+import {ROLES} from '../constants.js';
+import {
+  allowBlank,
+  emailSchema,
+  ibanSchema,
+  idSchema,
+  lineSchema,
+  passwordSchema,
+  phoneSchema,
+  postalCodeSchema,
+  printableSchema,
+  qualificationSchema,
+  rateSchema,
+  requireText,
+} from './fields.js';
+import {scopesSchema} from './organisation.js';
+
+export const registrationSchema = z.object({
+  email: emailSchema,
+  password: passwordSchema,
+  role: z.enum(ROLES, 'Choose how you will use Curashift.'),
+  name: lineSchema.optional(),
+  phone: phoneSchema.optional(),
+  invitationCode: allowBlank(lineSchema),
+});
+
+export const signInSchema = z.object({
+  email: emailSchema,
+  password: requireText(z.string(), 'Enter your password.'),
+});
+
+export const qualificationsSchema = z.array(qualificationSchema).max(100);
+
+export const providerProfileSchema = z
+  .object({
+    qualifications: qualificationsSchema,
+    registrationNo: lineSchema,
+    chamberOfCommerceNo: printableSchema,
+    vatLiable: z.boolean(),
+    vatNo: printableSchema,
+    hourlyRateDefault: allowBlank(rateSchema),
+    iban: ibanSchema,
+    businessName: printableSchema,
+    address: printableSchema,
+    postalCode: postalCodeSchema,
+    city: printableSchema,
+  })
+  .partial();
+
+export const clientProfileSchema = z
+  .object({
+    homeAddress: printableSchema,
+    postalCode: postalCodeSchema,
+    city: printableSchema,
+    billingName: printableSchema,
+  })
+  .partial();
+
+export const profileSchema = z
+  .object({
+    name: requireText(lineSchema, 'Enter a name.'),
+    phone: phoneSchema,
+    providerProfile: providerProfileSchema,
+    clientProfile: clientProfileSchema,
+    currentPassword: z.string(),
+  })
+  .partial();
+
+export const invitationSchema = z.object({
+  role: z.enum(ROLES),
+  institutionId: allowBlank(idSchema),
+  scopes: scopesSchema.optional(),
+  contactId: allowBlank(idSchema),
+  email: allowBlank(emailSchema),
+});

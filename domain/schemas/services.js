@@ -1,0 +1,24 @@
+import * as z from 'zod';
+import {SERVICE_STATUSES} from '../constants.js';
+import {
+  datedPageSchema,
+  idSchema,
+  lineSchema,
+  reasonSchema,
+  versionSchema,
+} from './fields.js';
+
+export const serviceFilterSchema = datedPageSchema.extend({
+  status: z.enum(SERVICE_STATUSES).optional(),
+  qualification: lineSchema.optional(),
+  unitId: idSchema.optional(),
+  requestId: idSchema.optional(),
+});
+
+export const serviceActionSchema = z.object({version: versionSchema});
+
+export const offerSchema = serviceActionSchema.extend({providerId: idSchema});
+
+export const cancellationSchema = serviceActionSchema.extend({
+  reason: reasonSchema,
+});
