@@ -1,0 +1,50 @@
+import {join} from 'node:path';
+import Database from 'better-sqlite3';
+import Postgrator from 'postgrator';
+
+const MIGRATION_DIRECTORY = join(import.meta.dirname, 'migrations');
+const BUSY_TIMEOUT_MS = 5000;
+
+/** Applies all pending migrations in one transaction, so a failure leaves the previous schema. */
+export async function migrateDatabase(database, migrationDirectory) {
+  const postgrator = new Postgrator({
+    driver: 'sqlite3',
+    migrationPattern: `${migrationDirectory}/*.sql`,
+    newline: 'LF',
+    execQuery: async sql => {
+      const statement = database.prepare(sql);
+      if (statement.reader) {
+        return {rows: statement.all()};
+      }
+      statement.run();
+      return {rows: []};
+    },
+    execSqlScript: async sql => database.exec(sql),
+  });
+  database.exec('BEGIN IMMEDIATE');
+  try {
+    const databaseVersion = await postgrator.getDatabaseVersion();
+    const supportedVersion = await postgrator.getMaxVersion();
+    if (databaseVersion > supportedVersion) {
+      throw new Error(
+        `Database schema is newer than this release: databaseVersion=${databaseVersion}, supportedVersion=${supportedVersion}`,
+      );
+    }
+    await postgrator.migrate();
+    database.exec('COMMIT');
+  } finally {
+    if (database.inTransaction) {
+      database.exec('ROLLBACK');
+    }
+  }
+}
+
+/** Opens and migrates the SQLite database at `path`, which may be ":memory:". */
+export async function openDatabase(path) {
+  const database = new Database(path, {timeout: BUSY_TIMEOUT_MS});
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  await migrateDatabase(database, MIGRATION_DIRECTORY);
+  return database;
+}

@@ -1,0 +1,57 @@
+import {LIMITS} from '../../../domain/constants.js';
+import {DAY_MS, MINUTE_MS} from '../../../domain/time.js';
+import {createToken, hashSecret} from '../../core/identifiers.js';
+import {
+  executeStatement,
+  insertRow,
+  selectRow,
+  updateRows,
+} from '../../database/statements.js';
+
+// last_used_at is written at most once per interval, so most reads cause no write.
+const REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
+
+/** Stores a session for `userId` and returns its bearer token. */
+export function createSession(context, userId) {
+  const token = createToken();
+  insertRow(context, 'sessions', {
+    tokenHash: hashSecret(token),
+    userId,
+    lastUsedAt: context.now,
+  });
+  return token;
+}
+
+/**
+ * Returns the actor of `token`, or undefined if it is unknown or expired.
+ * The staff of a blocked institution have the status `blocked`.
+ */
+export function authenticateToken(context, token) {
+  const tokenHash = hashSecret(token);
+  const actor = selectRow(
+    context,
+    `SELECT u.id, u.role, u.name, u.agency_id, u.institution_id, u.has_membership,
+       iif(institution.status = 'blocked', 'blocked', u.status) AS status,
+       institution.status AS institution_status, a.time_zone, s.token_hash, s.last_used_at
+     FROM sessions s
+     JOIN users u ON u.id = s.user_id
+     JOIN agencies a ON a.id = u.agency_id
+     LEFT JOIN units institution ON institution.id = u.institution_id
+     WHERE s.token_hash = @tokenHash AND s.last_used_at > @now - ${LIMITS.sessionIdleDays * DAY_MS}`,
+    {tokenHash},
+  );
+  if (actor && context.now - actor.lastUsedAt > REFRESH_INTERVAL_MS) {
+    updateRows(context, 'sessions', {tokenHash}, {lastUsedAt: context.now});
+  }
+  return actor;
+}
+
+export function signOut(context) {
+  executeStatement(
+    context,
+    'DELETE FROM sessions WHERE token_hash = @tokenHash',
+    {
+      tokenHash: context.actor.tokenHash,
+    },
+  );
+}

@@ -1,0 +1,26 @@
+/** Converts a unit row to its API form. */
+export function presentUnit(unit) {
+  const {id, level, name, parentId, institutionId, costCenterCode} = unit;
+  const {address, postalCode, city, locationId, arrivalInstructions} = unit;
+  const fieldsByLevel = {
+    institution: {
+      billingAddress: address,
+      postalCode,
+      city,
+      agencyId: unit.agencyId,
+      status: unit.status,
+    },
+    location: {address, postalCode, city},
+    department: {locationId, arrivalInstructions},
+  };
+  return {
+    id,
+    level,
+    name,
+    parentId,
+    institutionId,
+    costCenterCode,
+    archived: unit.isArchived,
+    ...fieldsByLevel[level],
+  };
+}

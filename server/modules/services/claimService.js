@@ -1,0 +1,72 @@
+import {RuleError} from '../../../domain/RuleError.js';
+import {isTransitionAllowed} from '../../../domain/serviceStatus.js';
+import {ApiError, requireFound} from '../../core/errors.js';
+import {assertNoOverlap, getQualifiedProvider} from './eligibility.js';
+import {presentService} from './presentService.js';
+import {findService} from './queries.js';
+import {notifyAboutService, transitionService} from './transitionService.js';
+
+function getAgencyService(context, id) {
+  const service = findService(context, id);
+  return requireFound(
+    service?.agencyId === context.actor.agencyId && service,
+    'service',
+  );
+}
+
+function assignService(context, service, {action, providerId, version}) {
+  if (service.providerId === providerId && service.status !== 'cancelled') {
+    return presentService(context, service);
+  }
+  if (
+    service.version !== version ||
+    !isTransitionAllowed(service, action) ||
+    (action === 'accept' && service.offeredToId !== providerId)
+  ) {
+    throw new ApiError(409, 'service_taken', 'This service was just taken.');
+  }
+  if (action === 'claim' && service.endsAt <= context.now) {
+    throw new RuleError('This service has already ended.', {
+      code: 'service_ended',
+    });
+  }
+  const provider = getQualifiedProvider(
+    context,
+    providerId,
+    service.qualification,
+  );
+  assertNoOverlap(context, providerId, service);
+  const assigned = transitionService(context, service, action, {providerId});
+  notifyAboutService(context, [assigned.requesterId], assigned, {
+    title: `${provider.name || 'A provider'} is coming`,
+  });
+  if (providerId !== context.actor.id) {
+    notifyAboutService(context, [providerId], assigned, {
+      title: 'Your agency accepted a service for you',
+    });
+  }
+  return presentService(context, assigned);
+}
+
+export function claimService(context, {id, version}) {
+  return assignService(context, getAgencyService(context, id), {
+    action: 'claim',
+    providerId: context.actor.id,
+    version,
+  });
+}
+
+/** A coordinator accepts on behalf of the provider that the service is offered to. */
+export function acceptOffer(context, {id, version}) {
+  const {actor} = context;
+  const service = getAgencyService(context, id);
+  const providerId =
+    actor.role === 'agency'
+      ? (service.offeredToId ?? service.providerId ?? actor.id)
+      : actor.id;
+  return assignService(context, service, {
+    action: 'accept',
+    providerId,
+    version,
+  });
+}

@@ -1,0 +1,84 @@
+import {LIMITS} from '../../../domain/constants.js';
+import {DAY_MS, HOUR_MS} from '../../../domain/time.js';
+import {requireFound} from '../../core/errors.js';
+import {buildScopePredicate} from '../../core/scope.js';
+import {selectRow} from '../../database/statements.js';
+
+/** Selects the service rows that presentService takes. The service's alias is `s`, its timesheet's `t`. */
+export const SERVICE_SELECT = `
+  SELECT s.id, s.request_id, s.agency_id, s.level, s.institution_id, s.location_id,
+    s.department_id, s.client_id, s.date, s.start_time AS start, s.end_time AS "end",
+    s.starts_at, s.ends_at, s.qualification, s.rate_cents, s.fee_cents, s.planned_cost_cents,
+    s.status, s.offered_to_id, s.offer_expires_at, s.provider_id, s.cancel_reason,
+    s.cancelled_at, s.version, r.requester_id, r.notes,
+    requester.name AS requester_name, requester.role AS requester_role, requester.phone AS requester_phone,
+    institution.name AS institution_name, institution.status IS NOT 'pending' AS is_verified,
+    location.name AS location_name, department.name AS department_name, department.arrival_instructions,
+    client.name AS client_name, client.phone AS client_phone,
+    coalesce(location.address, home.home_address) AS address,
+    coalesce(location.postal_code, home.postal_code) AS postal_code,
+    coalesce(location.city, home.city) AS city,
+    provider.name AS provider_name, provider.phone AS provider_phone,
+    t.id AS timesheet_id, t.status AS timesheet_status,
+    t.hours_hundredths AS timesheet_hours_hundredths, t.reject_reason AS timesheet_reject_reason
+  FROM services s
+  LEFT JOIN service_requests r ON r.id = s.request_id
+  LEFT JOIN users requester ON requester.id = r.requester_id
+  LEFT JOIN units institution ON institution.id = s.institution_id
+  LEFT JOIN units location ON location.id = s.location_id
+  LEFT JOIN units department ON department.id = s.department_id
+  LEFT JOIN users client ON client.id = s.client_id
+  LEFT JOIN client_profiles home ON home.user_id = s.client_id
+  LEFT JOIN users provider ON provider.id = coalesce(s.provider_id, s.offered_to_id)
+  LEFT JOIN timesheets t ON t.service_id = s.id`;
+
+/** Returns the SQL condition that `providerId` has `qualification` confirmed; both are SQL expressions. */
+export function buildQualifiedPredicate(providerId, qualification) {
+  return `EXISTS (SELECT 1 FROM provider_qualifications q
+    WHERE q.provider_id = ${providerId} AND q.qualification = ${qualification} AND q.is_confirmed)`;
+}
+
+/**
+ * Returns a SELECT of the assigned and completed services of `providerId` that overlap
+ * `startsAt` to `endsAt`; all three are SQL expressions. The lower bound on
+ * starts_at keeps the index scan independent of the provider's history.
+ */
+export function buildOverlapSelect(providerId, startsAt, endsAt) {
+  return `SELECT other.id FROM services other
+    WHERE other.provider_id = ${providerId} AND other.status IN ('assigned', 'completed')
+      AND other.starts_at > ${startsAt} - ${LIMITS.serviceHours * HOUR_MS}
+      AND other.starts_at < ${endsAt} AND other.ends_at > ${startsAt}`;
+}
+
+/** Returns the conditions for `s.date` from @from to @to. The starts_at bounds let SQLite use an index range. */
+export function buildDateConditions({from, to}) {
+  return [
+    from &&
+      `s.date >= @from AND s.starts_at >= unixepoch(@from) * 1000 - ${DAY_MS}`,
+    to &&
+      `s.date <= @to AND s.starts_at < unixepoch(@to) * 1000 + ${2 * DAY_MS}`,
+  ];
+}
+
+/** Returns the service row without any access check, or undefined. */
+export function findService(context, id) {
+  return selectRow(context, `${SERVICE_SELECT} WHERE s.id = @id`, {id});
+}
+
+/** Returns the service row; throws 404 unless it is in the actor's scope or, for a provider, open or their own. */
+export function getVisibleService(context, id) {
+  const predicate =
+    context.actor.role === 'provider'
+      ? `s.provider_id = @actorId OR s.offered_to_id = @actorId
+         OR (s.status = 'open' AND s.agency_id = @actorAgencyId AND @actorStatus = 'active')`
+      : buildScopePredicate(context.actor, 's');
+  const service = selectRow(
+    context,
+    `${SERVICE_SELECT} WHERE s.id = @id AND (${predicate})`,
+    {
+      id,
+      actorStatus: context.actor.status,
+    },
+  );
+  return requireFound(service, 'service');
+}

@@ -1,0 +1,8 @@
+export default async function registerSystemRoutes(server) {
+  server.addUseCase('GET /health', () => null, {
+    summary: 'Check that the server is running',
+    access: {isPublic: true},
+    rateLimit: false,
+    statusCode: 204,
+  });
+}
