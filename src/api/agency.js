@@ -1,0 +1,3 @@
+import {apiClient} from './client';
+
+export const getAgency = () => apiClient.get('/agency');

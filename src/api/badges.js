@@ -1,0 +1,3 @@
+import {apiClient} from './client';
+
+export const getBadgeCounts = () => apiClient.get('/me/badges');

@@ -1,0 +1,34 @@
+import {StyleSheet} from 'react-native';
+import Column from './Column';
+
+/**
+ * Lays out children horizontally.
+ *
+ * Props: those of Column, align (alignItems), justify (justifyContent), isWrapping.
+ */
+const Row = ({
+  gap = 'sm',
+  align = 'center',
+  justify,
+  isWrapping,
+  style,
+  ...props
+}) => (
+  <Column
+    gap={gap}
+    style={[
+      styles.row,
+      {alignItems: align, justifyContent: justify},
+      isWrapping && styles.wrapping,
+      style,
+    ]}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  wrapping: {flexWrap: 'wrap'},
+});
+
+export default Row;

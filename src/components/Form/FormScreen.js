@@ -1,0 +1,62 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useState} from 'react';
+import {useFormState} from 'react-hook-form';
+import Button from '~components/Common/Button';
+import OfflineHint from '~components/Common/OfflineHint';
+import ConnectionNotice from '~components/Layout/ConnectionNotice';
+import Content from '~components/Layout/Content';
+import Footer from '~components/Layout/Footer';
+import Screen from '~components/Layout/Screen';
+import DiscardSheet from './DiscardSheet';
+
+/**
+ * A Screen with scrolling fields and a fixed submit button. Leaving it with unsaved values asks first.
+ *
+ * Props: form (useApiForm), submitLabel, submitVariant, summary (shown above the button), and those of Screen.
+ */
+const FormScreen = ({
+  form,
+  submitLabel = 'Save',
+  submitVariant,
+  summary,
+  children,
+  ...props
+}) => {
+  const navigation = useNavigation();
+  const {isDirty} = useFormState({control: form.control});
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  usePreventRemove(isDirty, ({data: {action}}) =>
+    form.isSavedRef.current
+      ? navigation.dispatch(action)
+      : setBlockedAction(action),
+  );
+
+  return (
+    <Screen {...props}>
+      <Content>
+        <ConnectionNotice />
+        {children}
+      </Content>
+      <Footer>
+        {summary}
+        <OfflineHint />
+        <Button
+          label={submitLabel}
+          variant={submitVariant}
+          isLoading={form.isPending}
+          requiresConnection
+          onPress={form.submit}
+        />
+      </Footer>
+      {blockedAction && (
+        <DiscardSheet
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default FormScreen;

@@ -1,0 +1,5 @@
+const CACHE_NAME = 'curashift.files';
+
+export const files = {
+  clearFiles: () => caches.delete(CACHE_NAME),
+};

@@ -1,0 +1,9 @@
+/** Browser entry point. */
+import {createRoot} from 'react-dom/client';
+import App from '../src/App';
+import {browserAdapters} from './adapters/browserAdapters';
+import './styles.css';
+
+createRoot(document.getElementById('root')).render(
+  <App adapters={browserAdapters} apiBaseUrl={location.origin} />,
+);
