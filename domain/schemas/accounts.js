@@ -4,7 +4,6 @@ import {
   allowBlank,
   emailSchema,
   ibanSchema,
-  idSchema,
   lineSchema,
   passwordSchema,
   phoneSchema,
@@ -14,7 +13,6 @@ import {
   rateSchema,
   requireText,
 } from './fields.js';
-import {scopesSchema} from './organisation.js';
 
 export const registrationSchema = z.object({
   email: emailSchema,
@@ -66,11 +64,3 @@ export const profileSchema = z
     currentPassword: z.string(),
   })
   .partial();
-
-export const invitationSchema = z.object({
-  role: z.enum(ROLES),
-  institutionId: allowBlank(idSchema),
-  scopes: scopesSchema.optional(),
-  contactId: allowBlank(idSchema),
-  email: allowBlank(emailSchema),
-});

@@ -1,16 +1,9 @@
+import {ACCOUNT_STATUSES, LIMITS, ROLES} from '../../../domain/constants.js';
 import {
-  ACCOUNT_STATUSES,
-  LIMITS,
-  ORGANISATION_EDITOR_ROLES,
-  ROLES,
-} from '../../../domain/constants.js';
-import {
-  invitationSchema,
   profileSchema,
   registrationSchema,
   signInSchema,
 } from '../../../domain/schemas/accounts.js';
-import {createInvitation} from './createInvitation.js';
 import {readOwnAccount, updateOwnAccount} from './ownAccount.js';
 import {registerUser} from './registerUser.js';
 import {signOut} from './sessions.js';
@@ -50,11 +43,5 @@ export default async function registerAccountRoutes(server) {
     summary: 'Change the signed-in user and their profile',
     access: ANY_USER,
     body: profileSchema,
-  });
-  server.addUseCase('POST /invitations', createInvitation, {
-    summary: 'Create a single-use invitation code',
-    access: {roles: ORGANISATION_EDITOR_ROLES},
-    body: invitationSchema,
-    statusCode: 201,
   });
 }

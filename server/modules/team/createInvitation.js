@@ -3,7 +3,7 @@ import {formatInstant} from '../../../domain/time.js';
 import {assertPermission} from '../../core/errors.js';
 import {resolveScopes} from '../organisation/plannerScopes.js';
 import {getUnitInScope} from '../organisation/queries.js';
-import {insertInvitation} from './invitations.js';
+import {insertInvitation} from '../accounts/invitations.js';
 
 function resolveMembership(context, {role, institutionId, scopes = []}) {
   const {id} = getUnitInScope(
