@@ -10,14 +10,31 @@ CREATE TABLE events (
   provider_id TEXT REFERENCES users,
   recipient_id TEXT,
   details_json TEXT,
-  created_at INTEGER NOT NULL
+  created_at INTEGER NOT NULL,
+  -- The filter of a contact's history that shows the event.
+  category TEXT AS (CASE substr(type, 1, instr(type, '.') - 1)
+    WHEN 'timesheet' THEN 'hours'
+    WHEN 'invoice' THEN 'invoices'
+    WHEN 'account' THEN 'account'
+    ELSE 'services'
+  END)
 ) STRICT;
 CREATE INDEX events_request_id_index ON events (request_id) WHERE request_id IS NOT NULL;
 CREATE INDEX events_service_id_index ON events (service_id) WHERE service_id IS NOT NULL;
 CREATE INDEX events_provider_id_index ON events (provider_id) WHERE provider_id IS NOT NULL;
 CREATE INDEX events_recipient_id_index ON events (recipient_id) WHERE recipient_id IS NOT NULL;
+-- Most events are about services, so that category reads the two indexes above.
+CREATE INDEX events_provider_id_category_index ON events (provider_id, category) WHERE provider_id IS NOT NULL AND category <> 'services';
+CREATE INDEX events_recipient_id_category_index ON events (recipient_id, category) WHERE recipient_id IS NOT NULL AND category <> 'services';
 
-CREATE TRIGGER events_update_trigger BEFORE UPDATE ON events
+CREATE TRIGGER events_update_trigger
+BEFORE UPDATE OF id, type, actor_id, request_id, service_id, invoice_id, provider_id, recipient_id, created_at ON events
+BEGIN
+  SELECT raise(ABORT, 'events is append-only: UPDATE refused');
+END;
+-- A reason is free text, so account deletion may erase it.
+CREATE TRIGGER events_details_update_trigger BEFORE UPDATE OF details_json ON events
+WHEN new.details_json IS NOT json_remove(old.details_json, '$.reason')
 BEGIN
   SELECT raise(ABORT, 'events is append-only: UPDATE refused');
 END;
@@ -35,3 +52,14 @@ CREATE TABLE crm_notes (
   created_at INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX crm_notes_contact_id_index ON crm_notes (contact_id, id);
+
+-- One row per blocked user or institution, with the status that unblocking restores.
+CREATE TABLE contact_blocks (
+  contact_id TEXT PRIMARY KEY,
+  previous_status TEXT NOT NULL CHECK (previous_status IN ('pending', 'active'))
+) STRICT, WITHOUT ROWID;
+
+CREATE INDEX users_contact_order_index ON users (agency_id, role, status <> 'pending', search_text, id) WHERE deleted_at IS NULL;
+CREATE INDEX units_contact_order_index ON units (agency_id, level, status <> 'pending', search_text, id) WHERE level = 'institution';
+CREATE INDEX users_agency_id_email_index ON users (agency_id, email) WHERE email IS NOT NULL;
+CREATE INDEX provider_qualifications_unconfirmed_index ON provider_qualifications (provider_id) WHERE NOT is_confirmed;
