@@ -2,6 +2,7 @@ import {calendar} from './calendar';
 import DatePicker from './DatePicker';
 import {files} from './files';
 import {network} from './network';
+import PdfViewer from './PdfViewer';
 import {tokenStorage} from './tokenStorage';
 
 export const browserAdapters = {
@@ -9,6 +10,7 @@ export const browserAdapters = {
   DatePicker,
   files,
   network,
+  PdfViewer,
   tokenStorage,
   sharing: {
     async shareText(text) {
