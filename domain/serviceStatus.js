@@ -20,14 +20,28 @@ export function isTransitionAllowed(service, action) {
   return SERVICE_TRANSITIONS[action].from.includes(service.status);
 }
 
+/** Only institution- and location-level services have units inside the requested one. */
+export function isAllocatable(service) {
+  return (
+    (service.level === 'institution' || service.level === 'location') &&
+    isTransitionAllowed(service, 'allocate')
+  );
+}
+
+/** Tells whether `unit` is a descendant of the unit that `service` was requested for. */
+export function isInsideRequestedUnit(service, unit) {
+  return service.level === 'institution'
+    ? unit.level !== 'institution' &&
+        unit.institutionId === service.institutionId
+    : service.level === 'location' && unit.parentId === service.locationId;
+}
+
 /**
- * An offer lasts a quarter of the time until `startsAt`, from 10 minutes to
- * 24 hours. Returns null for an ended service, whose offer does not expire.
+ * An offer lasts a quarter of the time until `startsAt`, from 10 minutes to 24 hours.
+ * Returns null if the service has ended by then, because that offer does not expire.
  */
 export function calculateOfferExpiry({startsAt, endsAt}, now) {
-  if (endsAt <= now) {
-    return null;
-  }
   const quarterMs = Math.round((startsAt - now) / 4);
-  return now + Math.min(Math.max(quarterMs, 10 * MINUTE_MS), DAY_MS);
+  const expiresAt = now + Math.min(Math.max(quarterMs, 10 * MINUTE_MS), DAY_MS);
+  return expiresAt < endsAt ? expiresAt : null;
 }

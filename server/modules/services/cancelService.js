@@ -3,7 +3,11 @@ import {listCoordinatorIds} from '../../core/scope.js';
 import {executeStatement} from '../../database/statements.js';
 import {presentService} from './presentService.js';
 import {getVisibleService} from './queries.js';
-import {notifyAboutService, transitionService} from './transitionService.js';
+import {
+  listRequesterIds,
+  notifyAboutService,
+  transitionService,
+} from './transitionService.js';
 
 /** Cancels `service` and rejects its submitted timesheet. The caller checks permission and notifies. */
 export function applyCancellation(context, service, reason) {
@@ -21,7 +25,7 @@ export function applyCancellation(context, service, reason) {
 export function assertRequester({actor}, {requesterId}) {
   assertPermission(
     actor.role === 'agency' || actor.id === requesterId,
-    'This is a colleague’s request. Take it over first.',
+    'Someone else made this request. Take it over first.',
   );
 }
 
@@ -34,7 +38,7 @@ export function cancelService(context, {id, version, reason}) {
   const userIds = [
     service.providerId,
     service.offeredToId,
-    service.requesterId,
+    ...listRequesterIds(context, service),
     ...(hasStarted ? listCoordinatorIds(context, service.agencyId) : []),
   ];
   notifyAboutService(context, userIds, cancelled, {

@@ -1,18 +1,14 @@
 import {RuleError} from '../../../domain/RuleError.js';
 import {isTransitionAllowed} from '../../../domain/serviceStatus.js';
-import {ApiError, requireFound} from '../../core/errors.js';
+import {ApiError} from '../../core/errors.js';
 import {assertNoOverlap, getQualifiedProvider} from './eligibility.js';
 import {presentService} from './presentService.js';
-import {findService} from './queries.js';
-import {notifyAboutService, transitionService} from './transitionService.js';
-
-function getAgencyService(context, id) {
-  const service = findService(context, id);
-  return requireFound(
-    service?.agencyId === context.actor.agencyId && service,
-    'service',
-  );
-}
+import {getAgencyService} from './queries.js';
+import {
+  listRequesterIds,
+  notifyAboutService,
+  transitionService,
+} from './transitionService.js';
 
 function assignService(context, service, {action, providerId, version}) {
   if (service.providerId === providerId && service.status !== 'cancelled') {
@@ -37,8 +33,8 @@ function assignService(context, service, {action, providerId, version}) {
   );
   assertNoOverlap(context, providerId, service);
   const assigned = transitionService(context, service, action, {providerId});
-  notifyAboutService(context, [assigned.requesterId], assigned, {
-    title: `${provider.name || 'A provider'} is coming`,
+  notifyAboutService(context, listRequesterIds(context, assigned), assigned, {
+    title: `${provider.name || 'A provider'} ${service.endsAt <= context.now ? 'confirmed a past service' : 'is coming'}`,
   });
   if (providerId !== context.actor.id) {
     notifyAboutService(context, [providerId], assigned, {

@@ -1,29 +1,31 @@
 import {calculateOfferExpiry} from '../../../domain/serviceStatus.js';
-import {assertVersion} from '../../core/errors.js';
 import {
   assertCanOffer,
   assertNoOverlap,
   getQualifiedProvider,
 } from './eligibility.js';
 import {presentService} from './presentService.js';
-import {getVisibleService} from './queries.js';
-import {notifyAboutService, transitionService} from './transitionService.js';
+import {
+  getServiceForAction,
+  notifyAboutService,
+  transitionService,
+} from './transitionService.js';
 
-export function offerService(context, {id, version, providerId}) {
+export function offerService(context, input) {
+  const {providerId} = input;
   assertCanOffer(context);
-  const service = getVisibleService(context, id);
-  assertVersion(service, version, 'service');
+  const service = getServiceForAction(context, input, 'offer');
   getQualifiedProvider(
     context,
     providerId,
     service.qualification,
     'providerId',
   );
+  assertNoOverlap(context, providerId, service, 'providerId');
   const offered = transitionService(context, service, 'offer', {
     offeredToId: providerId,
     offerExpiresAt: calculateOfferExpiry(service, context.now),
   });
-  assertNoOverlap(context, providerId, service, 'providerId');
   notifyAboutService(context, [providerId], offered, {
     category: 'offers',
     title: 'A service is offered to you',

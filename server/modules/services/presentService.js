@@ -3,6 +3,9 @@ import {PRIVATE_CLIENT_LABEL} from '../../../domain/labels.js';
 import {formatHundredths} from '../../../domain/money.js';
 import {DAY_MS, formatInstant} from '../../../domain/time.js';
 
+/** How many characters of a client's postal code every provider may read. */
+export const PUBLIC_POSTAL_CODE_LENGTH = 4;
+
 function redactClient(service) {
   Object.assign(service, {
     clientId: null,
@@ -12,14 +15,33 @@ function redactClient(service) {
     requesterName: PRIVATE_CLIENT_LABEL,
     requesterPhone: null,
     address: null,
-    postalCode: service.postalCode?.replaceAll(' ', '').slice(0, 4) ?? null,
+    postalCode:
+      service.postalCode
+        ?.replaceAll(' ', '')
+        .slice(0, PUBLIC_POSTAL_CODE_LENGTH) ?? null,
     notes: '',
     cancelReason: null,
   });
 }
 
+function redactOtherProvider(service) {
+  Object.assign(service, {
+    offeredToId: null,
+    offerExpiresAt: null,
+    providerId: null,
+    providerName: null,
+    providerPhone: null,
+    cancelReason: null,
+    timesheet: null,
+  });
+}
+
 function redactForProvider({actor, now}, row, service) {
-  const isAssignee = row.providerId === actor.id && row.status === 'assigned';
+  const providerId = row.providerId ?? row.offeredToId;
+  const isAssignee = providerId === actor.id && row.status === 'assigned';
+  if (providerId !== actor.id && row.status !== 'open') {
+    redactOtherProvider(service);
+  }
   if (!isAssignee) {
     service.requesterPhone = null;
   }
@@ -57,6 +79,7 @@ export function presentService(context, row) {
     address: row.address,
     postalCode: row.postalCode,
     city: row.city,
+    cities: row.citiesJson && JSON.parse(row.citiesJson).sort(),
     arrivalInstructions: row.arrivalInstructions,
     date: row.date,
     start: row.start,
@@ -78,13 +101,16 @@ export function presentService(context, row) {
     providerPhone:
       isProviderReachable || actor.role === 'agency' ? row.providerPhone : null,
     cancelReason: row.cancelReason,
-    timesheet: row.timesheetId && {
-      id: row.timesheetId,
-      status: row.timesheetStatus,
-      hours: formatHundredths(row.timesheetHoursHundredths),
-      rejectReason: row.timesheetRejectReason,
-    },
+    timesheet: row.providerId &&
+      row.timesheetId && {
+        id: row.timesheetId,
+        status: row.timesheetStatus,
+        hours: formatHundredths(row.timesheetHoursHundredths),
+        rejectReason: row.timesheetRejectReason,
+      },
     version: row.version,
+    hasOverlap: row.hasOverlap,
+    positionCount: row.positionCount,
   };
   if (actor.role === 'provider') {
     redactForProvider(context, row, service);

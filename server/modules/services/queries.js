@@ -4,9 +4,7 @@ import {requireFound} from '../../core/errors.js';
 import {buildScopePredicate} from '../../core/scope.js';
 import {selectRow} from '../../database/statements.js';
 
-/** Selects the service rows that presentService takes. The service's alias is `s`, its timesheet's `t`. */
-export const SERVICE_SELECT = `
-  SELECT s.id, s.request_id, s.agency_id, s.level, s.institution_id, s.location_id,
+const SERVICE_COLUMNS = `s.id, s.request_id, s.agency_id, s.level, s.institution_id, s.location_id,
     s.department_id, s.client_id, s.date, s.start_time AS start, s.end_time AS "end",
     s.starts_at, s.ends_at, s.qualification, s.rate_cents, s.fee_cents, s.planned_cost_cents,
     s.status, s.offered_to_id, s.offer_expires_at, s.provider_id, s.cancel_reason,
@@ -18,10 +16,15 @@ export const SERVICE_SELECT = `
     coalesce(location.address, home.home_address) AS address,
     coalesce(location.postal_code, home.postal_code) AS postal_code,
     coalesce(location.city, home.city) AS city,
+    iif(s.location_id IS NULL AND s.client_id IS NULL,
+      (SELECT json_group_array(DISTINCT child.city) FROM units child
+       WHERE child.parent_id = s.institution_id AND NOT child.is_archived AND child.city <> ''),
+      NULL) AS cities_json,
     provider.name AS provider_name, provider.phone AS provider_phone,
     t.id AS timesheet_id, t.status AS timesheet_status,
-    t.hours_hundredths AS timesheet_hours_hundredths, t.reject_reason AS timesheet_reject_reason
-  FROM services s
+    t.hours_hundredths AS timesheet_hours_hundredths, t.reject_reason AS timesheet_reject_reason`;
+
+const SERVICE_JOINS = `
   LEFT JOIN service_requests r ON r.id = s.request_id
   LEFT JOIN users requester ON requester.id = r.requester_id
   LEFT JOIN units institution ON institution.id = s.institution_id
@@ -31,6 +34,21 @@ export const SERVICE_SELECT = `
   LEFT JOIN client_profiles home ON home.user_id = s.client_id
   LEFT JOIN users provider ON provider.id = coalesce(s.provider_id, s.offered_to_id)
   LEFT JOIN timesheets t ON t.service_id = s.id`;
+
+/**
+ * Returns a SELECT of the rows that presentService takes. The service's alias is `s`, its timesheet's `t`.
+ *
+ * @param source A FROM term with the alias `s`.
+ * @param extraColumns Further result columns; falsy entries are skipped.
+ */
+export function buildServiceSelect(source, extraColumns = []) {
+  const columns = [SERVICE_COLUMNS, ...extraColumns.filter(Boolean)];
+  return `SELECT ${columns} FROM ${source} ${SERVICE_JOINS}`;
+}
+
+export const SERVICE_SELECT = buildServiceSelect('services s');
+
+const SERVICE_BY_ID_SELECT = `${SERVICE_SELECT} WHERE s.id = @id`;
 
 /** Returns the SQL condition that `providerId` has `qualification` confirmed; both are SQL expressions. */
 export function buildQualifiedPredicate(providerId, qualification) {
@@ -50,6 +68,9 @@ export function buildOverlapSelect(providerId, startsAt, endsAt) {
       AND other.starts_at < ${endsAt} AND other.ends_at > ${startsAt}`;
 }
 
+/** The SQL condition that the service `s` overlaps one of @providerId. */
+export const OVERLAP_PREDICATE = `EXISTS (${buildOverlapSelect('@providerId', 's.starts_at', 's.ends_at')})`;
+
 /** Returns the conditions for `s.date` from @from to @to. The starts_at bounds let SQLite use an index range. */
 export function buildDateConditions({from, to}) {
   return [
@@ -62,7 +83,16 @@ export function buildDateConditions({from, to}) {
 
 /** Returns the service row without any access check, or undefined. */
 export function findService(context, id) {
-  return selectRow(context, `${SERVICE_SELECT} WHERE s.id = @id`, {id});
+  return selectRow(context, SERVICE_BY_ID_SELECT, {id});
+}
+
+/** Returns the service row, which the actor may not be allowed to read; throws 404 outside their agency. */
+export function getAgencyService(context, id) {
+  const service = findService(context, id);
+  return requireFound(
+    service?.agencyId === context.actor.agencyId && service,
+    'service',
+  );
 }
 
 /** Returns the service row; throws 404 unless it is in the actor's scope or, for a provider, open or their own. */
@@ -74,7 +104,7 @@ export function getVisibleService(context, id) {
       : buildScopePredicate(context.actor, 's');
   const service = selectRow(
     context,
-    `${SERVICE_SELECT} WHERE s.id = @id AND (${predicate})`,
+    `${SERVICE_BY_ID_SELECT} AND (${predicate})`,
     {
       id,
       actorStatus: context.actor.status,
