@@ -28,6 +28,27 @@ export const signInSchema = z.object({
   password: requireText(z.string(), 'Enter your password.'),
 });
 
+export const redemptionSchema = z.object({
+  invitationCode: requireText(lineSchema, 'Enter the code.'),
+});
+
+export const passwordConfirmationSchema = z.object({
+  currentPassword: requireText(z.string(), 'Enter your current password.'),
+});
+
+export const passwordChangeSchema = passwordConfirmationSchema.extend({
+  newPassword: passwordSchema,
+});
+
+export const resetRequestSchema = z.object({email: emailSchema});
+
+export const passwordResetSchema = z.object({
+  code: requireText(lineSchema, 'Enter the code from the e-mail.'),
+  newPassword: passwordSchema,
+});
+
+export const nameSchema = requireText(lineSchema, 'Enter a name.');
+
 export const qualificationsSchema = z.array(qualificationSchema).max(100);
 
 export const providerProfileSchema = z
@@ -57,7 +78,7 @@ export const clientProfileSchema = z
 
 export const profileSchema = z
   .object({
-    name: requireText(lineSchema, 'Enter a name.'),
+    name: nameSchema,
     phone: phoneSchema,
     providerProfile: providerProfileSchema,
     clientProfile: clientProfileSchema,

@@ -56,6 +56,26 @@ CREATE TABLE sessions (
   last_used_at INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX sessions_user_id_index ON sessions (user_id);
+CREATE INDEX sessions_last_used_at_index ON sessions (last_used_at);
+
+-- One row per wrong password, also for an e-mail address without an account.
+CREATE TABLE password_failures (
+  email_hash TEXT NOT NULL,
+  ip_address TEXT NOT NULL,
+  expires_at INTEGER NOT NULL
+) STRICT;
+CREATE INDEX password_failures_email_hash_index ON password_failures (email_hash, ip_address, expires_at);
+CREATE INDEX password_failures_expires_at_index ON password_failures (expires_at);
+
+CREATE TABLE password_resets (
+  code_hash TEXT PRIMARY KEY,
+  email_hash TEXT NOT NULL,
+  -- NULL for an e-mail address without an account. Such a row only counts towards the limit.
+  user_id TEXT REFERENCES users,
+  expires_at INTEGER NOT NULL
+) STRICT, WITHOUT ROWID;
+CREATE INDEX password_resets_email_hash_index ON password_resets (email_hash, expires_at);
+CREATE INDEX password_resets_expires_at_index ON password_resets (expires_at);
 
 CREATE TABLE invitations (
   id TEXT PRIMARY KEY,
@@ -70,6 +90,7 @@ CREATE TABLE invitations (
   expires_at INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX invitations_agency_id_index ON invitations (agency_id, id);
+CREATE INDEX invitations_expires_at_index ON invitations (expires_at);
 
 CREATE TABLE idempotency_keys (
   user_id TEXT NOT NULL REFERENCES users,

@@ -2,12 +2,14 @@ import {LIMITS} from '../../../domain/constants.js';
 import {ROLE_LABELS} from '../../../domain/labels.js';
 import {RuleError} from '../../../domain/RuleError.js';
 import {DAY_MS} from '../../../domain/time.js';
+import {queueSignal} from '../../core/context.js';
 import {
   createCode,
   createId,
   hashSecret,
   normalizeCode,
 } from '../../core/identifiers.js';
+import {pickScopeIds} from '../../core/scope.js';
 import {insertRow, selectRow, updateRows} from '../../database/statements.js';
 import {replaceScopes} from '../organisation/plannerScopes.js';
 
@@ -27,12 +29,27 @@ export function insertInvitation(context, {scopes = [], ...invitation}) {
   return {id, code, expiresAt};
 }
 
-/** Deletes and returns the unexpired invitation of `code`; throws a RuleError unless it is for `role`. */
-export function consumeInvitation(context, code, role) {
+/**
+ * Resolves a typed code for a user with `role`, or throws a RuleError. An agency's registration
+ * code gives `{agencyId}`. An invitation is deleted, and gives its row with `scopes` parsed.
+ */
+export function consumeCode(context, typedCode, role) {
+  const code = normalizeCode(typedCode);
+  const agency = selectRow(
+    context,
+    'SELECT id AS agency_id FROM agencies WHERE registration_code = @code',
+    {code},
+  );
+  if (agency) {
+    return agency;
+  }
   const invitation = selectRow(
     context,
-    'DELETE FROM invitations WHERE code_hash = @codeHash AND expires_at > @now RETURNING *',
-    {codeHash: hashSecret(normalizeCode(code))},
+    `DELETE FROM invitations
+     WHERE code_hash = @codeHash AND expires_at > @now AND NOT EXISTS (
+       SELECT 1 FROM users contact WHERE contact.id = contact_id AND contact.password_hash IS NOT NULL)
+     RETURNING *`,
+    {codeHash: hashSecret(code)},
   );
   if (invitation?.role !== role) {
     throw new RuleError(
@@ -42,16 +59,24 @@ export function consumeInvitation(context, code, role) {
       {field: 'invitationCode'},
     );
   }
-  return invitation;
+  return {...invitation, scopes: JSON.parse(invitation.scopesJson)};
 }
 
-export function grantMembership(context, userId, invitation) {
-  const {agencyId, institutionId, scopesJson} = invitation;
+/** Makes `userId` a member if `grant`, a result of consumeCode, is an invitation. */
+export function grantMembership(context, userId, grant) {
+  const {id: invitationId, agencyId, institutionId, scopes} = grant;
+  if (!invitationId) {
+    return;
+  }
   updateRows(
     context,
     'users',
     {id: userId},
-    {agencyId, institutionId, hasMembership: true},
+    {institutionId, hasMembership: true},
   );
-  replaceScopes(context, userId, JSON.parse(scopesJson));
+  replaceScopes(context, userId, scopes);
+  queueSignal(context, {
+    topics: ['agency', 'organisation', 'crm'],
+    scope: pickScopeIds({agencyId, institutionId}),
+  });
 }

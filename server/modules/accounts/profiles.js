@@ -8,29 +8,32 @@ import {
 import {getAgency, resolveQualification} from '../agency/queries.js';
 import {findUser} from './users.js';
 
-/** Replaces the qualifications of `provider` with `names`; those also in `confirmedNames` are confirmed. */
+/**
+ * Replaces the qualifications of `provider` with `names`; those also in `confirmedNames` are confirmed.
+ * Throws a RuleError for `field` if the agency lacks one of `names`.
+ */
 export function replaceQualifications(
   context,
   provider,
   names,
   confirmedNames,
+  field = 'qualifications',
 ) {
   const agency = getAgency(context, provider.agencyId);
-  const resolveNames = list =>
-    new Set(
-      list.map(name => resolveQualification(agency, name, 'qualifications')),
-    );
-  const confirmed = resolveNames(confirmedNames);
+  const qualifications = new Set(
+    names.map(name => resolveQualification(agency, name, field)),
+  );
+  const confirmedKeys = new Set(confirmedNames.map(normalizeSearchText));
   executeStatement(
     context,
     'DELETE FROM provider_qualifications WHERE provider_id = @id',
     {id: provider.id},
   );
-  for (const qualification of resolveNames(names)) {
+  for (const qualification of qualifications) {
     insertRow(context, 'provider_qualifications', {
       providerId: provider.id,
       qualification,
-      isConfirmed: confirmed.has(qualification),
+      isConfirmed: confirmedKeys.has(normalizeSearchText(qualification)),
     });
   }
 }
@@ -54,6 +57,7 @@ function saveProviderProfile(context, provider, changes) {
       provider,
       qualifications,
       confirmedQualifications,
+      'providerProfile.qualifications',
     );
   }
 }
@@ -74,4 +78,12 @@ export function saveProfile(context, user, changes) {
     updateRows(context, 'client_profiles', {userId: user.id}, clientProfile);
   }
   return findUser(context, user.id);
+}
+
+/** Returns those of `names` that are qualifications of the agency. */
+export function filterQualifications(context, agencyId, names) {
+  const keys = new Set(names.map(normalizeSearchText));
+  return getAgency(context, agencyId).qualifications.filter(qualification =>
+    keys.has(normalizeSearchText(qualification)),
+  );
 }

@@ -1,5 +1,6 @@
 import {LIMITS} from '../../../domain/constants.js';
 import {DAY_MS, MINUTE_MS} from '../../../domain/time.js';
+import {queueSignal} from '../../core/context.js';
 import {createToken, hashSecret} from '../../core/identifiers.js';
 import {
   executeStatement,
@@ -7,19 +8,21 @@ import {
   selectRow,
   updateRows,
 } from '../../database/statements.js';
+import {findUser} from './users.js';
 
+export const SESSION_IDLE_MS = LIMITS.sessionIdleDays * DAY_MS;
 // last_used_at is written at most once per interval, so most reads cause no write.
 const REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
 
-/** Stores a session for `userId` and returns its bearer token. */
-export function createSession(context, userId) {
+/** Stores a session for `userId` and returns `{token, user}`. */
+export function startSession(context, userId) {
   const token = createToken();
   insertRow(context, 'sessions', {
     tokenHash: hashSecret(token),
     userId,
     lastUsedAt: context.now,
   });
-  return token;
+  return {token, user: findUser(context, userId)};
 }
 
 /**
@@ -37,7 +40,7 @@ export function authenticateToken(context, token) {
      JOIN users u ON u.id = s.user_id
      JOIN agencies a ON a.id = u.agency_id
      LEFT JOIN units institution ON institution.id = u.institution_id
-     WHERE s.token_hash = @tokenHash AND s.last_used_at > @now - ${LIMITS.sessionIdleDays * DAY_MS}`,
+     WHERE s.token_hash = @tokenHash AND s.last_used_at > @now - ${SESSION_IDLE_MS}`,
     {tokenHash},
   );
   if (actor && context.now - actor.lastUsedAt > REFRESH_INTERVAL_MS) {
@@ -46,12 +49,27 @@ export function authenticateToken(context, token) {
   return actor;
 }
 
-export function signOut(context) {
+function deleteSessions(context, userId, condition, tokenHash) {
   executeStatement(
     context,
-    'DELETE FROM sessions WHERE token_hash = @tokenHash',
-    {
-      tokenHash: context.actor.tokenHash,
-    },
+    `DELETE FROM sessions WHERE user_id = @userId AND ${condition}`,
+    {userId, tokenHash},
   );
+  // The signal makes the socket layer authenticate the user's sockets again.
+  queueSignal(context, {topics: ['account'], userIds: [userId]});
+}
+
+/** Ends every session of `userId`, except the one with `keptTokenHash`. */
+export function revokeSessions(context, userId, keptTokenHash = null) {
+  deleteSessions(
+    context,
+    userId,
+    'token_hash IS NOT @tokenHash',
+    keptTokenHash,
+  );
+}
+
+export function signOut(context) {
+  const {id, tokenHash} = context.actor;
+  deleteSessions(context, id, 'token_hash = @tokenHash', tokenHash);
 }

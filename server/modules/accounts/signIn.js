@@ -1,19 +1,16 @@
-import {verify as verifyPassword} from '@node-rs/argon2';
 import {ApiError} from '../../core/errors.js';
-import {createSession} from './sessions.js';
-import {findLogin, findUser} from './users.js';
+import {runWithCredentials} from './credentials.js';
+import {startSession} from './sessions.js';
 
-export async function signIn(context, {email, password}) {
-  const login = findLogin(context, email);
-  if (!login || !(await verifyPassword(login.passwordHash, password))) {
-    throw new ApiError(
-      401,
-      'invalid_credentials',
-      'The e-mail address or password is not right.',
-    );
-  }
-  return {
-    token: createSession(context, login.id),
-    user: findUser(context, login.id),
-  };
+export function signIn(context, {email, password}, {request}) {
+  const mismatchError = new ApiError(
+    401,
+    'invalid_credentials',
+    'The e-mail address or password is not right.',
+  );
+  return runWithCredentials(
+    context,
+    {email, password, ipAddress: request.ip, mismatchError},
+    userId => startSession(context, userId),
+  );
 }

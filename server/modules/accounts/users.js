@@ -4,10 +4,11 @@ import {
   normalizeSearchText,
 } from '../../../domain/text.js';
 import {formatInstant} from '../../../domain/time.js';
+import {requireFound} from '../../core/errors.js';
 import {createId} from '../../core/identifiers.js';
 import {insertRow, selectRow, selectRows} from '../../database/statements.js';
 
-const PROFILE_TABLES = {
+export const PROFILE_TABLES = {
   provider: 'provider_profiles',
   client: 'client_profiles',
 };
@@ -71,6 +72,19 @@ function getClientProfile(context, {id, name}) {
   return {...profile, billingName: profile.billingName || defaultBillingName};
 }
 
+function listScopes(context, {id}) {
+  return selectRows(
+    context,
+    `SELECT scope.location_id, scope.department_id,
+       location.name AS location_name, department.name AS department_name
+     FROM planner_scopes scope
+     JOIN units location ON location.id = scope.location_id
+     LEFT JOIN units department ON department.id = scope.department_id
+     WHERE scope.user_id = @id ORDER BY location.search_text, department.search_text`,
+    {id},
+  );
+}
+
 /** Returns the user with their profile, as they and their coordinators may read it; undefined if unknown. */
 export function findUser(context, id) {
   const user = selectRow(
@@ -96,6 +110,7 @@ export function findUser(context, id) {
       ...(user.role === 'client' && {
         clientProfile: getClientProfile(context, user),
       }),
+      ...(user.role === 'planner' && {scopes: listScopes(context, user)}),
     }
   );
 }
@@ -108,4 +123,10 @@ export function findAgencyUser(context, id, role) {
     user.agencyId === context.actor.agencyId &&
     !user.isDeleted;
   return isMatch ? user : undefined;
+}
+
+/** Returns the actor's user; throws 404 if it was deleted after the request was authenticated. */
+export function getOwnUser(context) {
+  const user = findUser(context, context.actor.id);
+  return requireFound(!user.isDeleted && user, 'account');
 }
