@@ -8,7 +8,14 @@ import {
   listDates,
 } from './dates.js';
 import {RuleError} from './RuleError.js';
-import {getEndDate, getLocalDate, HOUR_MS, resolveInstant} from './time.js';
+import {
+  formatInstant,
+  getClockTime,
+  getEndDate,
+  getLocalDate,
+  HOUR_MS,
+  resolveInstant,
+} from './time.js';
 
 /** Returns `{date, startsAt, endsAt}` for wall-clock times in `timeZone`. */
 export function resolveOccurrence({date, start, end}, timeZone) {
@@ -74,4 +81,43 @@ export function listOccurrences(request, {now, timeZone}) {
   return dates.map(occurrenceDate =>
     resolveOccurrence({date: occurrenceDate, start, end}, timeZone),
   );
+}
+
+/**
+ * Returns the occurrences that have ended. They record past work, so `request`
+ * must name one worker and a preferred provider; otherwise a RuleError is thrown.
+ */
+export function validateEndedOccurrences(request, occurrences, now) {
+  const endedOccurrences = occurrences.filter(({endsAt}) => endsAt <= now);
+  if (endedOccurrences.length === 0) {
+    return endedOccurrences;
+  }
+  const cause = `The service on ${formatDate(endedOccurrences[0].date)} has already ended.`;
+  if (request.workerCount > 1) {
+    throw new RuleError(`${cause} Record it for one worker at a time.`, {
+      code: 'service_ended',
+      field: 'workerCount',
+    });
+  }
+  if (!request.preferredProviderId) {
+    throw new RuleError(`${cause} Choose who worked it, or a later date.`, {
+      code: 'service_ended',
+      field: 'preferredProviderId',
+    });
+  }
+  return endedOccurrences;
+}
+
+/** Returns the first date on which the wall-clock time `start` is after `now`. */
+export function findNextStartDate(start, {now, timeZone}) {
+  const dateTime = formatInstant(now, timeZone);
+  const today = dateTime.slice(0, 10);
+  return start > getClockTime(dateTime) ? today : addDays(today, 1);
+}
+
+/** Returns the first date from `date` on that falls on one of `weekdays`, or `date` if there are none. */
+export function findFirstRepeatDate(date, weekdays) {
+  const weekday = getWeekday(date);
+  const offsets = weekdays.map(other => (other - weekday + 7) % 7);
+  return offsets.length > 0 ? addDays(date, Math.min(...offsets)) : date;
 }

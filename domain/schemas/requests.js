@@ -4,12 +4,26 @@ import {
   allowBlank,
   createIntegerSchema,
   dateSchema,
+  flagSchema,
   idSchema,
+  lineSchema,
   notesSchema,
+  pageSchema,
   qualificationSchema,
   rateSchema,
+  reasonSchema,
   timeSchema,
 } from './fields.js';
+
+/** `unfilled`: nobody was assigned, and every service that is not cancelled has ended. */
+export const REQUEST_STATUSES = [
+  'open',
+  'offered',
+  'assigned',
+  'completed',
+  'unfilled',
+  'cancelled',
+];
 
 export const serviceRequestSchema = z.object({
   level: z.enum(REQUEST_LEVELS, 'Choose a level.'),
@@ -36,3 +50,30 @@ export const serviceRequestSchema = z.object({
     })
     .nullish(),
 });
+
+export const requestFilterSchema = pageSchema.extend({
+  status: z.enum(REQUEST_STATUSES).optional(),
+  mine: flagSchema.optional(),
+});
+
+export const requestNotesSchema = z.object({notes: notesSchema});
+
+export const requestCancellationSchema = z.object({
+  reason: reasonSchema,
+  date: dateSchema.optional(),
+});
+
+export const candidateFilterSchema = pageSchema.extend({
+  search: lineSchema.optional(),
+});
+
+export const draftCandidateFilterSchema = serviceRequestSchema
+  .pick({
+    level: true,
+    unitId: true,
+    date: true,
+    start: true,
+    end: true,
+    qualification: true,
+  })
+  .extend(candidateFilterSchema.shape);

@@ -1,12 +1,12 @@
 import {RuleError} from '../../../domain/RuleError.js';
 import {calculateOfferExpiry} from '../../../domain/serviceStatus.js';
 import {queueSignal} from '../../core/context.js';
-import {recordEvent} from '../../core/events.js';
 import {createId} from '../../core/identifiers.js';
-import {insertRow, selectRows} from '../../database/statements.js';
+import {insertRow} from '../../database/statements.js';
 import {presentService} from '../services/presentService.js';
-import {SERVICE_SELECT} from '../services/queries.js';
+import {announceRequest} from './notifications.js';
 import {planRequest} from './planRequest.js';
+import {listRequestServices, recordRequestEvent} from './queries.js';
 
 function insertServices(
   context,
@@ -71,21 +71,14 @@ export function createRequest(context, input) {
     requestId,
     feeCents: plan.feeCents,
   });
-  const services = selectRows(
-    context,
-    `${SERVICE_SELECT} WHERE s.request_id = @requestId ORDER BY s.starts_at, s.id`,
-    {requestId},
-  );
-  recordEvent(
+  const services = listRequestServices(context, requestId);
+  recordRequestEvent(
     context,
     'request.create',
-    {
-      requestId,
-      providerId: provider?.id,
-      recipientId: scopeIds.institutionId ?? scopeIds.clientId,
-    },
+    {...scopeIds, id: requestId, providerId: provider?.id},
     {serviceCount: services.length},
   );
+  announceRequest(context, services);
   queueSignal(context, {topics: ['services'], scope: scopeIds, qualification});
   return {
     requestId,

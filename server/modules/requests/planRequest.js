@@ -1,35 +1,17 @@
 import {calculateHours} from '../../../domain/hours.js';
 import {calculateAmountCents, parseHundredths} from '../../../domain/money.js';
-import {listOccurrences} from '../../../domain/occurrences.js';
-import {RuleError} from '../../../domain/RuleError.js';
-import {requireFound} from '../../core/errors.js';
-import {isInScope, pickScopeIds} from '../../core/scope.js';
-import {findAgencyUser} from '../accounts/users.js';
+import {
+  listOccurrences,
+  validateEndedOccurrences,
+} from '../../../domain/occurrences.js';
 import {getAgency, resolveQualification} from '../agency/queries.js';
-import {assertNotArchived, getUnitInScope} from '../organisation/queries.js';
 import {resolveRate} from '../organisation/rates.js';
-import {assertCanOffer, getQualifiedProvider} from '../services/eligibility.js';
-
-function resolveTarget(context, {level, unitId}) {
-  const {actor} = context;
-  if (level === 'home') {
-    const client = findAgencyUser(context, unitId ?? actor.id, 'client');
-    const scopeIds = pickScopeIds({
-      agencyId: actor.agencyId,
-      clientId: client?.id,
-    });
-    return requireFound(
-      client && isInScope(context, scopeIds) && scopeIds,
-      'client',
-    );
-  }
-  const unit = unitId && getUnitInScope(context, unitId);
-  if (unit?.level !== level) {
-    throw new RuleError(`Choose the ${level}.`, {field: 'unitId'});
-  }
-  assertNotArchived(unit);
-  return pickScopeIds(unit);
-}
+import {
+  assertCanOffer,
+  assertNoOverlap,
+  getQualifiedProvider,
+} from '../services/eligibility.js';
+import {resolveTarget} from './resolveTarget.js';
 
 function selectRate(context, {input, scopeIds, qualification, provider}) {
   if (input.rate) {
@@ -69,6 +51,14 @@ export function planRequest(context, input) {
       rate.rateCents ?? 0,
     ),
   }));
+  // An offer for an ended service never expires, so the provider must be able to accept it.
+  for (const ended of validateEndedOccurrences(
+    input,
+    occurrences,
+    context.now,
+  )) {
+    assertNoOverlap(context, provider.id, ended, 'preferredProviderId');
+  }
   return {
     scopeIds,
     qualification,
