@@ -20,13 +20,48 @@ CREATE TABLE timesheets (
   approved_at INTEGER,
   version INTEGER NOT NULL DEFAULT 1
 ) STRICT;
-CREATE INDEX timesheets_provider_id_index ON timesheets (provider_id, actual_start, id);
+CREATE INDEX timesheets_provider_id_index ON timesheets (provider_id, status, actual_start, id);
 CREATE INDEX timesheets_agency_id_status_index ON timesheets (agency_id, status, actual_start, id);
-CREATE INDEX timesheets_institution_id_status_index ON timesheets (institution_id, status, actual_start, id) WHERE institution_id IS NOT NULL;
+CREATE INDEX timesheets_institution_id_status_index ON timesheets (institution_id, status, actual_start, id, location_id, department_id) WHERE institution_id IS NOT NULL;
 CREATE INDEX timesheets_client_id_status_index ON timesheets (client_id, status, actual_start, id) WHERE client_id IS NOT NULL;
 
 CREATE TRIGGER services_allocation_trigger AFTER UPDATE OF location_id, department_id ON services
 BEGIN
   UPDATE timesheets SET location_id = new.location_id, department_id = new.department_id
   WHERE service_id = new.id;
+END;
+
+-- Home services, and institution-level services that are not allocated yet.
+CREATE INDEX services_without_location_index ON services (agency_id, level, starts_at, id) WHERE location_id IS NULL;
+
+-- Services per institution, status and date. A coordinator's planning reads these
+-- rows, so its cost does not depend on the number of services.
+CREATE TABLE daily_service_totals (
+  agency_id TEXT NOT NULL,
+  -- An institution's id, or 'home' for all home services of the agency.
+  unit_id TEXT NOT NULL,
+  status TEXT NOT NULL,
+  date TEXT NOT NULL,
+  service_count INTEGER NOT NULL,
+  planned_cost_cents INTEGER NOT NULL,
+  PRIMARY KEY (agency_id, unit_id, status, date)
+) STRICT, WITHOUT ROWID;
+
+CREATE TRIGGER daily_service_totals_insert_trigger AFTER INSERT ON services
+BEGIN
+  INSERT INTO daily_service_totals
+  VALUES (new.agency_id, coalesce(new.institution_id, 'home'), new.status, new.date, 1, new.planned_cost_cents)
+  ON CONFLICT DO UPDATE SET service_count = service_count + 1,
+    planned_cost_cents = planned_cost_cents + excluded.planned_cost_cents;
+END;
+
+-- A service is never deleted, and its institution, date and planned cost never change.
+CREATE TRIGGER daily_service_totals_update_trigger AFTER UPDATE OF status ON services
+WHEN new.status <> old.status
+BEGIN
+  INSERT INTO daily_service_totals
+  VALUES (old.agency_id, coalesce(old.institution_id, 'home'), old.status, old.date, -1, -old.planned_cost_cents),
+    (new.agency_id, coalesce(new.institution_id, 'home'), new.status, new.date, 1, new.planned_cost_cents)
+  ON CONFLICT DO UPDATE SET service_count = service_count + excluded.service_count,
+    planned_cost_cents = planned_cost_cents + excluded.planned_cost_cents;
 END;

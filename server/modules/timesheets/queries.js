@@ -1,38 +1,60 @@
-import {calculateAmountCents, formatHundredths} from '../../../domain/money.js';
-import {formatInstant} from '../../../domain/time.js';
 import {requireFound} from '../../core/errors.js';
+import {buildScopePredicate} from '../../core/scope.js';
+import {selectPage} from '../../database/pagination.js';
 import {selectRow} from '../../database/statements.js';
-import {presentService} from '../services/presentService.js';
-import {getVisibleService} from '../services/queries.js';
+import {SERVICE_SELECT} from '../services/queries.js';
+import {presentTimesheet} from './presentTimesheet.js';
 
-/** Returns the timesheet row with its `service` row; throws 404 unless the actor sees that service. */
-export function getVisibleTimesheet(context, id) {
-  const row = selectRow(context, 'SELECT * FROM timesheets WHERE id = @id', {
-    id,
-  });
-  const timesheet = requireFound(row, 'timesheet');
-  return {
-    ...timesheet,
-    service: getVisibleService(context, timesheet.serviceId),
-  };
+/** Selects SERVICE_SELECT rows with all columns of their timesheet, so `id`, `status` and `version` are the service's. */
+function buildTimesheetSelect(indexClause = '') {
+  return `SELECT service.*, sheet.actual_start, sheet.actual_end, sheet.break_minutes, sheet.note,
+      sheet.submitted_at, sheet.approved_by_id, sheet.approved_at, sheet.version AS timesheet_version
+    FROM timesheets sheet ${indexClause}
+    CROSS JOIN (${SERVICE_SELECT}) service ON service.id = sheet.service_id`;
+}
+
+function buildVisibilityPredicate(actor) {
+  return actor.role === 'provider'
+    ? 'sheet.provider_id = @actorId'
+    : buildScopePredicate(actor, 'sheet');
+}
+
+/** Returns the row that presentTimesheet takes; throws 404 unless the timesheet is the actor's own or in their scope. */
+export function getTimesheetService(context, timesheetId) {
+  const row = selectRow(
+    context,
+    `${buildTimesheetSelect()} WHERE sheet.id = @timesheetId AND ${buildVisibilityPredicate(context.actor)}`,
+    {timesheetId},
+  );
+  return requireFound(row, 'timesheet');
 }
 
 export function readTimesheet(context, {id}) {
-  const {timeZone} = context.actor;
-  const {hoursHundredths, service, ...timesheet} = getVisibleTimesheet(
-    context,
-    id,
-  );
-  return {
-    ...timesheet,
-    actualStart: formatInstant(timesheet.actualStart, timeZone),
-    actualEnd: formatInstant(timesheet.actualEnd, timeZone),
-    submittedAt: formatInstant(timesheet.submittedAt, timeZone),
-    approvedAt: formatInstant(timesheet.approvedAt, timeZone),
-    hours: formatHundredths(hoursHundredths),
-    amount: formatHundredths(
-      calculateAmountCents(hoursHundredths, service.rateCents),
+  return presentTimesheet(context, getTimesheetService(context, id));
+}
+
+/**
+ * `status=submitted` lists the oldest first, as a queue. Other lists have the newest
+ * first; without `status` they are grouped as submitted, rejected, approved.
+ */
+export function listTimesheets(context, filter) {
+  const {status, providerId} = filter;
+  const query = {
+    select: buildTimesheetSelect(
+      providerId && 'INDEXED BY timesheets_provider_id_index',
     ),
-    service: presentService(context, service),
+    conditions: [
+      buildVisibilityPredicate(context.actor),
+      status && 'sheet.status = @status',
+      providerId && 'sheet.provider_id = @providerId',
+    ],
+    orderBy: {
+      ...(!status && {timesheetStatus: 'sheet.status'}),
+      actualStart: 'sheet.actual_start',
+      timesheetId: 'sheet.id',
+    },
+    isDescending: status !== 'submitted',
+    presentRow: presentTimesheet,
   };
+  return selectPage(context, query, filter);
 }

@@ -1,0 +1,3 @@
+import {apiClient} from './client';
+
+export const listSchedule = params => apiClient.get('/schedule', {params});
