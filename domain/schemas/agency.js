@@ -1,18 +1,26 @@
+import {IANAZone} from 'luxon';
 import * as z from 'zod';
 import {LIMITS} from '../constants.js';
 import {
   createDecimalSchema,
   createIntegerSchema,
   ibanSchema,
+  lineSchema,
   phoneSchema,
   postalCodeSchema,
   printableSchema,
   requireText,
 } from './fields.js';
 
+const MAX_QUALIFICATION_COUNT = 100;
+
+const nameSchema = requireText(printableSchema, 'Enter a name.');
+
+export const newQualificationSchema = z.object({name: nameSchema});
+
 export const agencySchema = z
   .object({
-    name: requireText(printableSchema, 'Enter a name.'),
+    name: nameSchema,
     address: printableSchema,
     postalCode: postalCodeSchema,
     city: printableSchema,
@@ -20,6 +28,17 @@ export const agencySchema = z
     chamberOfCommerceNo: printableSchema,
     vatNo: printableSchema,
     iban: ibanSchema,
+    timeZone: lineSchema.refine(
+      name => IANAZone.isValidZone(name),
+      'Enter a time zone such as Europe/Amsterdam.',
+    ),
+    qualifications: z
+      .array(nameSchema)
+      .min(1, 'Keep at least one qualification.')
+      .max(
+        MAX_QUALIFICATION_COUNT,
+        `Use at most ${MAX_QUALIFICATION_COUNT} qualifications.`,
+      ),
     vatRate: createDecimalSchema(0, 10000),
     vatExemptionText: requireText(printableSchema),
     paymentTermDays: createIntegerSchema(0, 365, 'Enter 0 to 365 days.'),

@@ -1,4 +1,4 @@
-/** Converts a unit row to its API form. */
+/** Converts a row of UNIT_SELECT to its API form. */
 export function presentUnit(unit) {
   const {id, level, name, parentId, institutionId, costCenterCode} = unit;
   const {address, postalCode, city, locationId, arrivalInstructions} = unit;
@@ -11,7 +11,12 @@ export function presentUnit(unit) {
       status: unit.status,
     },
     location: {address, postalCode, city},
-    department: {locationId, arrivalInstructions},
+    department: {
+      locationId,
+      locationName: unit.locationName,
+      locationArchived: unit.isParentArchived,
+      arrivalInstructions,
+    },
   };
   return {
     id,
@@ -19,7 +24,9 @@ export function presentUnit(unit) {
     name,
     parentId,
     institutionId,
+    institutionName: unit.institutionName,
     costCenterCode,
+    inheritedCostCenterCode: unit.inheritedCostCenterCode,
     archived: unit.isArchived,
     ...fieldsByLevel[level],
   };

@@ -1,37 +1,126 @@
 import {INSTITUTION_ROLES} from '../../../domain/constants.js';
+import {formatInvitationText} from '../../../domain/invitationText.js';
+import {ROLE_LABELS} from '../../../domain/labels.js';
+import {RuleError} from '../../../domain/RuleError.js';
 import {formatInstant} from '../../../domain/time.js';
-import {assertPermission} from '../../core/errors.js';
+import {queueSignal} from '../../core/context.js';
+import {
+  assertPermission,
+  assertState,
+  requireFound,
+} from '../../core/errors.js';
+import {recordEvent} from '../../core/events.js';
+import {executeStatement} from '../../database/statements.js';
+import {insertInvitation} from '../accounts/invitations.js';
+import {findAgencyUser} from '../accounts/users.js';
+import {getAgency} from '../agency/queries.js';
+import {buildAppUrl, queueMail} from '../notifications/queueMail.js';
 import {resolveScopes} from '../organisation/plannerScopes.js';
 import {getUnitInScope} from '../organisation/queries.js';
-import {insertInvitation} from '../accounts/invitations.js';
 
-function resolveMembership(context, {role, institutionId, scopes = []}) {
-  const {id} = getUnitInScope(
-    context,
-    institutionId ?? context.actor.institutionId,
-    'institution',
+/** Returns the provider or client `contactId`; undefined for any other id. */
+function findPersonContact(context, contactId) {
+  return (
+    findAgencyUser(context, contactId, 'provider') ??
+    findAgencyUser(context, contactId, 'client')
   );
+}
+
+function prepareStaffInvitation(context, input) {
+  const {role, contactId, scopes = []} = input;
+  const institutionId =
+    contactId ?? input.institutionId ?? context.actor.institutionId;
+  if (
+    !institutionId ||
+    institutionId !== (input.institutionId ?? institutionId)
+  ) {
+    throw new RuleError('Choose one institution.', {field: 'institutionId'});
+  }
+  const {name} = getUnitInScope(context, institutionId, 'institution');
+  recordEvent(context, 'account.invite', {recipientId: institutionId}, {role});
   return {
-    institutionId: id,
-    scopes: role === 'planner' ? resolveScopes(context, id, scopes) : [],
+    organisationName: name,
+    institutionId,
+    scopes:
+      role === 'planner' ? resolveScopes(context, institutionId, scopes) : [],
   };
 }
 
-export function createInvitation(context, input) {
-  const {actor} = context;
-  const isInstitutionRole = INSTITUTION_ROLES.includes(input.role);
+/** Revokes the contact's earlier invitation, so that a code sent to a wrong address cannot take over the contact. */
+function prepareContactInvitation(context, {role, contactId}) {
+  if (!contactId) {
+    throw new RuleError(
+      'Choose a contact without a login. Anyone else registers with the agency’s registration code.',
+      {field: 'contactId'},
+    );
+  }
+  const contact = requireFound(
+    findPersonContact(context, contactId),
+    'contact',
+  );
+  if (contact.role !== role) {
+    throw new RuleError(
+      `This contact has another role: ${ROLE_LABELS[contact.role]}.`,
+      {field: 'role'},
+    );
+  }
+  assertState(!contact.hasLogin, 'This contact already has a login.');
+  executeStatement(
+    context,
+    'DELETE FROM invitations WHERE agency_id = @actorAgencyId AND contact_id = @contactId',
+    {contactId},
+  );
+  const subjectKey = role === 'provider' ? 'providerId' : 'recipientId';
+  recordEvent(context, 'account.invite', {[subjectKey]: contactId}, {role});
+  return {contactId};
+}
+
+/** Checks that the actor may invite `input.role`, records the event, and returns what the invitation grants. */
+function prepareInvitation(context, input) {
+  if (INSTITUTION_ROLES.includes(input.role)) {
+    return prepareStaffInvitation(context, input);
+  }
   assertPermission(
-    isInstitutionRole || actor.role === 'agency',
+    context.actor.role === 'agency',
     'You can invite admins and planners of your own institution.',
   );
-  const invitation = insertInvitation(context, {
-    agencyId: actor.agencyId,
-    role: input.role,
-    email: input.email,
-    ...(isInstitutionRole && resolveMembership(context, input)),
+  return input.role === 'agency' && !input.contactId
+    ? {}
+    : prepareContactInvitation(context, input);
+}
+
+/** Creates a single-use code, and mails it if `input.email` is given. Only this response holds the code. */
+export function createInvitation(context, input) {
+  const {agencyId, timeZone} = context.actor;
+  const {role, email = null} = input;
+  const {organisationName = getAgency(context).name, ...grant} =
+    prepareInvitation(context, input);
+  const {id, code, expiresAt} = insertInvitation(context, {
+    ...grant,
+    agencyId,
+    role,
+    email,
   });
-  return {
-    ...invitation,
-    expiresAt: formatInstant(invitation.expiresAt, actor.timeZone),
+  const invitation = {
+    id,
+    code,
+    role,
+    email,
+    organisationName,
+    url: buildAppUrl(context, `/register?code=${code}&role=${role}`),
+    expiresAt: formatInstant(expiresAt, timeZone),
+    isMailed: Boolean(email && context.mailer),
   };
+  if (email) {
+    queueMail(context, {
+      to: email,
+      subject: `Join ${organisationName} on Curashift`,
+      text: formatInvitationText(invitation),
+    });
+  }
+  queueSignal(context, {
+    topics: ['organisation', 'crm'],
+    scope: {agencyId, institutionId: grant.institutionId},
+  });
+  return invitation;
 }

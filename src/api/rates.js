@@ -1,0 +1,5 @@
+import {apiClient} from './client';
+
+export const listRates = params => apiClient.get('/rates', {params});
+
+export const setRate = entry => apiClient.put('/rates', entry);
