@@ -2,7 +2,10 @@
 import {DateTime} from 'luxon';
 
 function parseDate(date) {
-  return DateTime.fromISO(date.slice(0, 10), {zone: 'utc', locale: 'en-US'});
+  return DateTime.fromMillis(Date.parse(date.slice(0, 10)), {
+    zone: 'utc',
+    locale: 'en-US',
+  });
 }
 
 /** `duration` is a Luxon duration object, such as `{weeks: 6, days: -1}`. */
@@ -11,12 +14,14 @@ export function addToDate(date, duration) {
 }
 
 export function addDays(date, dayCount) {
-  return addToDate(date, {days: dayCount});
+  const result = new Date(date.slice(0, 10));
+  result.setUTCDate(result.getUTCDate() + dayCount);
+  return result.toISOString().slice(0, 10);
 }
 
 /** Returns the ISO weekday: Monday is 1, Sunday is 7. */
 export function getWeekday(date) {
-  return parseDate(date).weekday;
+  return new Date(date.slice(0, 10)).getUTCDay() || 7;
 }
 
 export function getWeekNumber(date) {
@@ -34,11 +39,8 @@ export function getPeriod(date, periodUnit) {
 
 /** Lists the dates from `from` to `to`, both included. */
 export function listDates(from, to) {
-  const dates = [];
-  for (let date = from; date <= to; date = addDays(date, 1)) {
-    dates.push(date);
-  }
-  return dates;
+  const length = parseDate(to).diff(parseDate(from), 'days').days + 1;
+  return Array.from({length}, (_, index) => addDays(from, index));
 }
 
 /** Formats a date, or the date part of a datetime, with a Luxon `pattern`. The default gives "Tue 12 Jan". */

@@ -2,6 +2,7 @@
 import {DateTime} from 'luxon';
 import {addDays, formatDate} from './dates.js';
 import {RuleError} from './RuleError.js';
+import {getZone} from './zones.js';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -32,7 +33,9 @@ export function normalizeTime(input) {
  * to its first occurrence; a skipped time throws a RuleError for `field`.
  */
 export function resolveInstant(date, time, timeZone, field) {
-  const dateTime = DateTime.fromISO(`${date}T${time}`, {zone: timeZone});
+  const dateTime = DateTime.fromISO(`${date}T${time}`, {
+    zone: getZone(timeZone),
+  });
   if (dateTime.toISOTime().slice(0, 5) !== time.slice(0, 5)) {
     throw new RuleError(
       `${time.slice(0, 5)} does not exist on ${formatDate(date)}, because the clocks go forward.`,
@@ -59,7 +62,7 @@ export function parseDateTime(dateTime, timeZone, field) {
 export function formatInstant(instant, timeZone) {
   return instant == null
     ? null
-    : DateTime.fromMillis(instant, {zone: timeZone}).toISO({
+    : DateTime.fromMillis(instant, {zone: getZone(timeZone)}).toISO({
         suppressMilliseconds: true,
       });
 }

@@ -16,6 +16,7 @@ import {LIMITS} from '../domain/constants.js';
 export function buildServer({database, clock, mailer, config}) {
   const server = Fastify({
     logger: config.logger,
+    disableRequestLogging: true,
     trustProxy: config.trustProxy,
     bodyLimit: LIMITS.bodyBytes,
   });

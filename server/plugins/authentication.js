@@ -18,5 +18,5 @@ export default createPlugin(
       assertAccess(request.actor, access);
     });
   },
-  {name: 'authentication'},
+  {name: 'authentication', dependencies: ['securityHeaders']},
 );

@@ -11,12 +11,16 @@ const EVERY_FIVE_SECONDS = '*/5 * * * * *';
  */
 export default createPlugin(async function registerJobs(server) {
   const jobs = [];
+  const shutdown = new AbortController();
   let timers = [];
 
   // Chains on the job's previous run, so one job never runs twice at the same time.
   function runJob(job) {
     const run = job.lastRun.then(() =>
-      job.run(createContext(server.dependencies)),
+      job.run({
+        ...createContext(server.dependencies),
+        shutdownSignal: shutdown.signal,
+      }),
     );
     job.lastRun = run.catch(error =>
       server.log.error({err: error, job: job.name}, 'Job failed'),
@@ -30,7 +34,7 @@ export default createPlugin(async function registerJobs(server) {
   }
 
   server.decorate('jobs', {
-    /** `run(context)` may be async. runDueJobs runs jobs by ascending `order`. */
+    /** `run(context)` may be async; a long one stops at `context.shutdownSignal`. runDueJobs runs jobs by ascending `order`. */
     addJob({name, order, run}) {
       jobs.push({name, order, run, lastRun: Promise.resolve()});
       jobs.sort((first, second) => first.order - second.order);
@@ -55,6 +59,7 @@ export default createPlugin(async function registerJobs(server) {
 
   server.addHook('preClose', async () => {
     stopTimers();
+    shutdown.abort();
     await Promise.all(jobs.map(job => job.lastRun));
   });
 });

@@ -38,7 +38,7 @@ function addUseCase(route, handler, options) {
   this.route({
     method,
     url,
-    config: {access, rateLimit},
+    config: {access, rateLimit, statusCode},
     schema: {summary, ...(query && {querystring: query}), ...(body && {body})},
     handler: async (request, reply) => {
       const context = createContext(this.dependencies, request.actor);

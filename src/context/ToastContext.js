@@ -1,7 +1,7 @@
 import {createContext, useContext, useEffect, useState} from 'react';
 import Toast from 'react-native-toast-message';
 
-const DURATION_MS = 4000;
+const DURATION_MS = 5000;
 const ERROR_DURATION_MS = 10_000;
 
 const ToastContext = createContext(null);
@@ -13,16 +13,21 @@ const ToastContext = createContext(null);
 export const ToastProvider = ({children}) => {
   const [toast, setToast] = useState(null);
   useEffect(() => {
-    if (toast) {
-      const isExtended = toast.action || toast.tone === 'danger';
-      Toast.show({
-        type: 'message',
-        props: toast,
-        visibilityTime: isExtended ? ERROR_DURATION_MS : DURATION_MS,
-      });
-    } else {
+    if (!toast) {
       Toast.hide();
+      return undefined;
     }
+    const hideToast = () => setToast(null);
+    Toast.show({
+      type: 'message',
+      props: {...toast, hideToast},
+      autoHide: false,
+    });
+    const timer = setTimeout(
+      hideToast,
+      toast.tone === 'danger' ? ERROR_DURATION_MS : DURATION_MS,
+    );
+    return () => clearTimeout(timer);
   }, [toast]);
   return <ToastContext value={setToast}>{children}</ToastContext>;
 };

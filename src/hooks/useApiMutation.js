@@ -5,10 +5,23 @@ import {useToast} from '~context/ToastContext';
 const createIdempotencyKey = () =>
   Array.from({length: 3}, () => Math.random().toString(36).slice(2)).join('');
 
-/** Refetches the queries whose key starts with one of `topics`, and the badge counts, which depend on all of them. */
-export function invalidateTopics(queryClient, topics) {
-  return queryClient.invalidateQueries({
-    predicate: ({queryKey}) => [...topics, 'badges'].includes(queryKey[0]),
+/**
+ * Refetches the queries whose key starts with one of `topics`, and the badge counts,
+ * which depend on all topics. Without `topics` it refetches every query.
+ */
+export async function invalidateTopics(queryClient, topics) {
+  const filters = {
+    predicate: ({queryKey: [topic]}) =>
+      !topics || topic === 'badges' || topics.includes(topic),
+  };
+  // invalidateQueries joins a first fetch in flight, whose response can predate the change.
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({...filters, fetchStatus: 'fetching'})
+    .filter(query => query.state.data === undefined);
+  await queryClient.invalidateQueries(filters);
+  await queryClient.invalidateQueries({
+    predicate: query => loadingQueries.includes(query),
   });
 }
 

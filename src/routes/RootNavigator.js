@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useUser} from '~context/SessionContext';
 import {colors} from '~theme';
 import {joinParts} from '~utils/format';
+import BackgroundSync from './BackgroundSync';
 import {linking} from './linking';
 import {listStackScreens} from './screens';
 import SidebarLayout from './SidebarLayout';
@@ -47,6 +48,7 @@ const RootNavigator = () => {
           />
         ))}
       </Stack.Navigator>
+      {user && <BackgroundSync />}
     </NavigationContainer>
   );
 };

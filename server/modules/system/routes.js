@@ -5,4 +5,8 @@ export default async function registerSystemRoutes(server) {
     rateLimit: false,
     statusCode: 204,
   });
+  server.addUseCase('GET /openapi.json', () => server.swagger(), {
+    summary: 'Read the OpenAPI document',
+    access: {isPublic: true},
+  });
 }

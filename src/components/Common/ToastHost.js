@@ -15,11 +15,10 @@ const TONE_ICONS = {
 
 function renderToast({
   isVisible,
-  hide,
-  props: {message, tone = 'success', action},
+  props: {message, tone = 'success', action, hideToast},
 }) {
   const runAction = () => {
-    hide();
+    hideToast();
     action.onPress();
   };
   return (
