@@ -1,7 +1,7 @@
 import {EventEmitter} from 'node:events';
 import {join} from 'node:path';
 import autoload from '@fastify/autoload';
-import Fastify from 'fastify';
+import Fastify, {LogController} from 'fastify';
 import {LIMITS} from '../domain/constants.js';
 
 /**
@@ -16,7 +16,7 @@ import {LIMITS} from '../domain/constants.js';
 export function buildServer({database, clock, mailer, config}) {
   const server = Fastify({
     logger: config.logger,
-    disableRequestLogging: true,
+    logController: new LogController({disableRequestLogging: true}),
     trustProxy: config.trustProxy,
     bodyLimit: LIMITS.bodyBytes,
   });

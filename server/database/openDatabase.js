@@ -45,6 +45,8 @@ export async function openDatabase(path) {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Overwrites deleted content, so that erased personal data does not stay in free pages.
+  database.pragma('secure_delete = ON');
   await migrateDatabase(database, MIGRATION_DIRECTORY);
   return database;
 }

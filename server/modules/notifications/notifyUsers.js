@@ -26,8 +26,10 @@ export function notifyUsers(context, userIds, notification) {
   );
   const text = `${body}\n\nOpen in Curashift: ${buildAppUrl(context, getSubjectPath(subject))}`;
   for (const user of users) {
+    const notificationId = createId();
     insertRow(context, 'notifications', {
-      id: createId(),
+      id: notificationId,
+      actorId: context.actor?.id,
       userId: user.id,
       category,
       title,
@@ -37,7 +39,12 @@ export function notifyUsers(context, userIds, notification) {
       createdAt: context.now,
     });
     if (isMailAllowed && !user.hasOptedOut) {
-      queueMail(context, {to: user.email, subject: title, text});
+      queueMail(context, {
+        to: user.email,
+        subject: title,
+        text,
+        notificationId,
+      });
     }
   }
   queueSignal(context, {

@@ -7,10 +7,11 @@ export function buildAppUrl({config}, path) {
 }
 
 /** Adds a plain-text message to the outbox. Without a mailer it does nothing. */
-export function queueMail(context, {to, subject, text}) {
+export function queueMail(context, {to, subject, text, notificationId}) {
   if (context.mailer) {
     insertRow(context, 'mail_outbox', {
       id: createId(),
+      notificationId,
       toAddress: to,
       subject,
       text,
