@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import {
+  datedPageSchema,
+  dateSchema,
+  dateTimeSchema,
+  idSchema,
+  lineSchema,
+  rateSchema,
+  reasonSchema,
+} from './fields.js';
+import {breakMinutesSchema} from './timesheets.js';
+
+export const invoiceFilterSchema = datedPageSchema.extend({
+  status: z
+    .enum(['draft', 'issued', 'paid', 'outstanding', 'overdue', 'credited'])
+    .optional(),
+  search: lineSchema.optional(),
+});
+
+export const invoiceRunSchema = z.object({
+  includeIncomplete: z.boolean().optional(),
+});
+
+export const creditSchema = z.object({reason: reasonSchema});
+
+export const paymentSchema = z.object({paidOn: dateSchema});
+
+const correctionSchema = z.object({
+  timesheetId: idSchema,
+  actualStart: dateTimeSchema.optional(),
+  actualEnd: dateTimeSchema.optional(),
+  breakMinutes: breakMinutesSchema.optional(),
+  rate: rateSchema.optional(),
+  excluded: z.boolean().optional(),
+});
+
+export const reissueSchema = z.object({
+  lines: z
+    .array(correctionSchema)
+    .refine(
+      lines =>
+        new Set(lines.map(line => line.timesheetId)).size === lines.length,
+      'Each line can be corrected only once.',
+    )
+    .default([]),
+});

@@ -1,0 +1,79 @@
+import {selectPage} from '../../database/pagination.js';
+import {selectRow} from '../../database/statements.js';
+import {createBillingContext} from './billingContext.js';
+import {presentInvoice} from './presentInvoice.js';
+import {
+  buildLinePredicate,
+  buildOwnerPredicate,
+  findInvoiceHeader,
+} from './queries.js';
+import {listDrafts} from './readDrafts.js';
+import {findMatchingInvoiceIds, listSearchTerms} from './search.js';
+import {buildStatusCondition} from './states.js';
+
+/**
+ * Returns a page of the ids of the issued invoices that the actor sees, newest first.
+ * SQLite reads at most one page from the index range of each owner and state.
+ *
+ * @param filter `{limit, cursor, from, to, search, status}`; the status `overdue` also needs `today`.
+ */
+export function selectInvoiceIdPage(context, filter) {
+  const {actor} = context;
+  const terms = listSearchTerms(filter.search);
+  const matchIds = terms.length > 0 && findMatchingInvoiceIds(context, terms);
+  const source = matchIds
+    ? 'json_each(@matchIds) hit CROSS JOIN invoice_ledger e ON e.invoice_id = hit.value'
+    : 'invoice_ledger e';
+  const query = {
+    select: `SELECT e.issue_date, e.invoice_id FROM ${source}`,
+    conditions: [
+      // The unary plus keeps SQLite on the primary key when it looks up matches.
+      buildOwnerPredicate(actor, matchIds ? '+e.owner_id' : 'e.owner_id'),
+      buildStatusCondition(filter.status, 'e'),
+      filter.from && 'e.issue_date >= @from',
+      filter.to && 'e.issue_date <= @to',
+      // A planner can own several rows of one invoice; the first stands for it.
+      actor.role === 'planner' &&
+        `NOT EXISTS (SELECT 1 FROM invoice_ledger other WHERE other.invoice_id = e.invoice_id
+           AND other.owner_id < e.owner_id AND ${buildOwnerPredicate(actor, '+other.owner_id')})`,
+      matchIds === null &&
+        `NOT EXISTS (SELECT 1 FROM invoices i CROSS JOIN json_each(@terms) term
+           WHERE i.id = e.invoice_id AND NOT instr(i.search_text, term.value))`,
+    ],
+    orderBy: {issueDate: 'e.issue_date', invoiceId: 'e.invoice_id'},
+    isDescending: true,
+    presentRow: (_, row) => row.invoiceId,
+  };
+  return selectPage(context, query, {
+    ...filter,
+    terms: JSON.stringify(terms),
+    matchIds: JSON.stringify(matchIds),
+  });
+}
+
+/** Returns the sum of a planner's lines if they do not read all lines of `invoice`, else null. */
+function findPartialCents(context, {id, lineCount}) {
+  if (context.actor.role !== 'planner') {
+    return null;
+  }
+  const visible = selectRow(
+    context,
+    `SELECT count(*) AS line_count, sum(l.amount_cents) AS amount_cents FROM invoice_lines l
+     WHERE l.invoice_id = @id AND ${buildLinePredicate(context.actor, 'l')}`,
+    {id},
+  );
+  return visible.lineCount < lineCount ? visible.amountCents : null;
+}
+
+export function listInvoices(baseContext, filter) {
+  const context = createBillingContext(baseContext);
+  if (filter.status === 'draft') {
+    return listDrafts(context, filter);
+  }
+  const page = selectInvoiceIdPage(context, {...filter, today: context.today});
+  const items = page.items.map(id => {
+    const invoice = findInvoiceHeader(context, id);
+    return presentInvoice(context, invoice, findPartialCents(context, invoice));
+  });
+  return {...page, items};
+}

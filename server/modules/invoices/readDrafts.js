@@ -1,0 +1,132 @@
+import {calculateInvoiceTotals} from '../../../domain/billing.js';
+import {PRIVATE_CLIENT_LABEL} from '../../../domain/labels.js';
+import {requireFound} from '../../core/errors.js';
+import {selectPage} from '../../database/pagination.js';
+import {selectRow, selectValues} from '../../database/statements.js';
+import {buildDraftHeader, DRAFT_KEY_CONDITION, loadDraft} from './drafts.js';
+import {listHolds} from './holds.js';
+import {presentInvoice, presentInvoiceDetail} from './presentInvoice.js';
+import {buildOwnerPredicate} from './queries.js';
+import {buildSearchText, listSearchTerms} from './search.js';
+
+const DRAFT_ID_PREFIX = 'draft';
+const PARTY_COLUMNS = {
+  agency: 'b.agency_id',
+  provider: 'b.issuer_id',
+  institution_admin: 'b.recipient_id',
+  client: 'b.recipient_id',
+};
+
+/** Returns the SQL condition that `actor` reads the unbilled_timesheets row `b`. */
+export function buildUnbilledPredicate(actor) {
+  return actor.role === 'planner'
+    ? `b.recipient_id = @actorInstitutionId AND ${buildOwnerPredicate(actor, 'b.unit_id')}`
+    : buildOwnerPredicate(actor, PARTY_COLUMNS[actor.role]);
+}
+
+/** A provider reads a client's name and address on the issued invoice only. */
+function getVisibleRecipient(context, id) {
+  const party = context.getRecipient(id);
+  return context.actor.role === 'provider' && party.kind === 'client'
+    ? {...party, details: {name: PRIVATE_CLIENT_LABEL}}
+    : party;
+}
+
+function buildVisibleFields(context, {periodStart, issuerId, recipientId}) {
+  const recipient = getVisibleRecipient(context, recipientId);
+  return {
+    id: [DRAFT_ID_PREFIX, periodStart, issuerId, recipientId].join('_'),
+    recipient: recipient.details,
+    holdReasons: listHolds(context.getIssuer(issuerId), recipient).map(
+      hold => hold.reason,
+    ),
+  };
+}
+
+/** Returns `{amountCents, isPartial}` of the lines that the actor reads; undefined if there are none. */
+function findVisibleSum(context, key) {
+  const predicate = buildUnbilledPredicate(context.actor);
+  return selectRow(
+    context,
+    `SELECT sum(b.amount_cents) FILTER (WHERE ${predicate}) AS amount_cents, NOT min(${predicate}) AS is_partial
+     FROM unbilled_timesheets b WHERE ${DRAFT_KEY_CONDITION} HAVING max(${predicate})`,
+    {...key, agencyId: context.agency.id},
+  );
+}
+
+function presentDraft(context, key) {
+  const header = buildDraftHeader(context, key);
+  const sum = findVisibleSum(context, key);
+  const draft = {
+    ...header,
+    ...calculateInvoiceTotals([sum], header.vatRateHundredths),
+    ...buildVisibleFields(context, key),
+  };
+  return presentInvoice(context, draft, sum.isPartial ? sum.amountCents : null);
+}
+
+/** Lists "<term index>:<party id>" for each of `terms` and each party of the actor's drafts whose name contains it. */
+function listTermMatches(context, terms) {
+  const listPartyIds = column =>
+    selectValues(
+      context,
+      `SELECT DISTINCT ${column} FROM unbilled_timesheets b WHERE ${buildUnbilledPredicate(context.actor)}`,
+    );
+  return [
+    ...listPartyIds('b.issuer_id').map(context.getIssuer),
+    ...listPartyIds('b.recipient_id').map(id =>
+      getVisibleRecipient(context, id),
+    ),
+  ].flatMap(({id, details}) => {
+    const text = buildSearchText([details.name]);
+    return terms.flatMap((term, index) =>
+      text.includes(term) ? `${index}:${id}` : [],
+    );
+  });
+}
+
+/** Lists drafts, latest week first. They have no issue date, so `from` and `to` compare with their week. */
+export function listDrafts(context, filter) {
+  const terms = listSearchTerms(filter.search);
+  const isSearch = terms.length > 0;
+  const query = {
+    select:
+      'SELECT DISTINCT b.period_start, b.issuer_id, b.recipient_id FROM unbilled_timesheets b',
+    conditions: [
+      buildUnbilledPredicate(context.actor),
+      filter.from && "b.period_start >= date(@from, '-6 days')",
+      filter.to && 'b.period_start <= @to',
+      isSearch &&
+        `NOT EXISTS (SELECT 1 FROM json_each(@terms) term
+           WHERE term.key || ':' || b.issuer_id NOT IN (SELECT value FROM json_each(@matches))
+             AND term.key || ':' || b.recipient_id NOT IN (SELECT value FROM json_each(@matches)))`,
+    ],
+    orderBy: {
+      periodStart: 'b.period_start',
+      issuerId: 'b.issuer_id',
+      recipientId: 'b.recipient_id',
+    },
+    isDescending: true,
+    presentRow: presentDraft,
+  };
+  return selectPage(context, query, {
+    ...filter,
+    terms: JSON.stringify(terms),
+    matches: JSON.stringify(isSearch ? listTermMatches(context, terms) : []),
+  });
+}
+
+export function isDraftId(id) {
+  return id.startsWith(DRAFT_ID_PREFIX);
+}
+
+export function readDraft(context, id) {
+  const [, periodStart, issuerId, recipientId] = id.split('_');
+  const key = {periodStart, issuerId, recipientId};
+  const {isPartial} = requireFound(findVisibleSum(context, key), 'draft');
+  return presentInvoiceDetail(context, {
+    ...loadDraft(context, key, buildUnbilledPredicate(context.actor)),
+    ...buildVisibleFields(context, key),
+    isPartial,
+  });
+}
