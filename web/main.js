@@ -1,4 +1,5 @@
 /** Browser entry point. */
+import './configureZod';
 import {createRoot} from 'react-dom/client';
 import App from '../src/App';
 import {browserAdapters} from './adapters/browserAdapters';
