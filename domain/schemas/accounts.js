@@ -85,3 +85,31 @@ export const profileSchema = z
     currentPassword: z.string(),
   })
   .partial();
+
+// Each form below sends only its own part of profileSchema, so it cannot overwrite another part with stale values.
+const WORK_FIELDS = {
+  qualifications: true,
+  registrationNo: true,
+  hourlyRateDefault: true,
+};
+
+export const personalDetailsSchema = profileSchema.pick({
+  name: true,
+  phone: true,
+});
+
+export const workDetailsSchema = z.object({
+  providerProfile: providerProfileSchema.pick(WORK_FIELDS),
+});
+
+export const billingDetailsSchema = profileSchema
+  .pick({currentPassword: true})
+  .extend({providerProfile: providerProfileSchema.omit(WORK_FIELDS)});
+
+export const homeAddressSchema = z.object({
+  clientProfile: clientProfileSchema.extend({
+    homeAddress: requireText(printableSchema, 'Enter your street and number.'),
+    postalCode: requireText(postalCodeSchema, 'Enter your postal code.'),
+    city: requireText(printableSchema, 'Enter your town or city.'),
+  }),
+});

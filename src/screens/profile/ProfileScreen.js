@@ -1,27 +1,60 @@
-import Avatar from '~components/Common/Avatar';
+import Button from '~components/Common/Button';
 import ListCard from '~components/Common/ListCard';
-import ListRow from '~components/Common/ListRow';
+import Section from '~components/Common/Section';
+import ConnectionNotice from '~components/Layout/ConnectionNotice';
 import Content from '~components/Layout/Content';
 import TabScreen from '~components/Layout/TabScreen';
 import {useUser} from '~context/SessionContext';
 import {ROLE_LABELS} from '~domain/labels';
 import {useSignOut} from '~hooks/useAccount';
+import AgencySection from './components/AgencySection';
+import IdentityCard from './components/IdentityCard';
+import RoleSection from './components/RoleSection';
+import ScreenRow from './components/ScreenRow';
 
 /** The signed-in user's details and settings. */
 const ProfileScreen = () => {
-  const user = useUser();
+  const {role, hasMembership} = useUser();
   const signOut = useSignOut();
   return (
-    <TabScreen title="Profile" subtitle={ROLE_LABELS[user.role]} width="form">
+    <TabScreen title="Profile" subtitle={ROLE_LABELS[role]} width="form">
       <Content>
-        <ListCard>
-          <ListRow
-            leading={<Avatar name={user.name} />}
-            title={user.name}
-            subtitle={user.email}
-          />
-          <ListRow icon="logout" title="Sign out" onPress={signOut} />
-        </ListCard>
+        <ConnectionNotice />
+        <IdentityCard />
+        {hasMembership && (
+          <>
+            <RoleSection />
+            {role !== 'agency' && <AgencySection />}
+          </>
+        )}
+        <Section title="Account">
+          <ListCard>
+            {hasMembership && (
+              <ScreenRow
+                screen="NotificationSettings"
+                icon="bell-outline"
+                title="Notification settings"
+              />
+            )}
+            <ScreenRow
+              screen="ChangePassword"
+              icon="lock-outline"
+              title="Change password"
+            />
+            <ScreenRow
+              screen="DeleteAccount"
+              icon="trash-can-outline"
+              tone="danger"
+              title="Delete account"
+            />
+          </ListCard>
+        </Section>
+        <Button
+          variant="secondary"
+          icon="logout"
+          label="Sign out"
+          onPress={signOut}
+        />
       </Content>
     </TabScreen>
   );
