@@ -1,6 +1,7 @@
 import {IANAZone} from 'luxon';
 import * as z from 'zod';
 import {LIMITS} from '../constants.js';
+import {normalizeSearchText} from '../text.js';
 import {
   createDecimalSchema,
   createIntegerSchema,
@@ -16,7 +17,16 @@ const MAX_QUALIFICATION_COUNT = 100;
 
 const nameSchema = requireText(printableSchema, 'Enter a name.');
 
-export const newQualificationSchema = z.object({name: nameSchema});
+/** Accepts a `name` that differs from all `qualifications` by more than case and accents. */
+export function createNewQualificationSchema(qualifications) {
+  const keys = qualifications.map(normalizeSearchText);
+  return z.object({
+    name: nameSchema.refine(
+      name => !keys.includes(normalizeSearchText(name)),
+      'This qualification is already on the list.',
+    ),
+  });
+}
 
 export const agencySchema = z
   .object({
