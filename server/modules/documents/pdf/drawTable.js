@@ -1,3 +1,4 @@
+import {groupInvoiceLines} from '../../../../domain/billing.js';
 import {formatDate} from '../../../../domain/dates.js';
 import {formatHundredths} from '../../../../domain/money.js';
 import {formatCents} from './format.js';
@@ -26,18 +27,6 @@ function createCells(texts, style) {
 
 function formatHours(hoursHundredths) {
   return formatHundredths(hoursHundredths).replace('-', '−');
-}
-
-function groupLines(lines) {
-  const groups = new Map();
-  for (const line of lines) {
-    const key = JSON.stringify([line.groupName, line.costCenterCode]);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(line);
-  }
-  return [...groups.values()];
 }
 
 function createTitleCells({groupName, costCenterCode}, suffix = '') {
@@ -112,5 +101,5 @@ function drawGroup(document, lines, isFirstGroup) {
 
 /** Draws the lines grouped by unit, and repeats the table header on every page. */
 export function drawTable(document, {lines}) {
-  groupLines(lines).forEach((group, index) => drawGroup(document, group, index === 0));
+  groupInvoiceLines(lines).forEach((group, index) => drawGroup(document, group.lines, index === 0));
 }

@@ -26,7 +26,7 @@ function drawFooters(document, title) {
   }
 }
 
-/** Resolves to the PDF of an invoice from loadPdfInput. Equal input gives equal bytes. */
+/** Resolves to the PDF of an invoice from findInvoice. Equal input gives equal bytes. */
 export default async function renderInvoicePdf(invoice) {
   const title = `${getDocumentTitle(invoice)} ${invoice.number}`;
   const document = new PDFDocument({
