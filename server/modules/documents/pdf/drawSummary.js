@@ -1,9 +1,20 @@
 import {friendlyFormatIBAN} from 'ibantools';
-import {replaceMissingGlyphs} from './fonts.js';
 import {formatCents, formatFullDate} from './format.js';
-import {addBoxPath, drawParagraph, drawRow, measureRow, reserveHeight} from './layout.js';
+import {
+  addBoxPath,
+  drawParagraph,
+  drawRow,
+  measureRow,
+  reserveHeight,
+} from './layout.js';
 import {drawPaymentCode} from './paymentCode.js';
-import {CELL_PADDING, COLORS, CONTENT_WIDTH, MARGINS, SECTION_GAP} from './style.js';
+import {
+  CELL_PADDING,
+  COLORS,
+  CONTENT_WIDTH,
+  MARGINS,
+  SECTION_GAP,
+} from './style.js';
 
 const TOTALS_X = 280;
 const TOTALS_HEIGHT = 80;
@@ -25,17 +36,27 @@ function drawTotals(document, invoice) {
     vatRateHundredths === null
       ? ['VAT', 'Exempt']
       : [`VAT ${vatRateHundredths / 100}%`, formatCents(vatCents)];
-  const totalCells = createTotalCells('Total', formatCents(totalCents), 'total');
-  drawRow(document, createTotalCells('Total excluding VAT', formatCents(subtotalCents), 'body'), 3);
+  const totalCells = createTotalCells(
+    'Total',
+    formatCents(totalCents),
+    'total',
+  );
+  drawRow(
+    document,
+    createTotalCells('Total excluding VAT', formatCents(subtotalCents), 'body'),
+    3,
+  );
   drawRow(document, createTotalCells(...vatTexts, 'body'), 3);
   document.y += 5;
-  addBoxPath(document, measureRow(document, totalCells, 8), TOTALS_X).fill(COLORS.primary);
+  addBoxPath(document, measureRow(document, totalCells, 8), TOTALS_X).fill(
+    COLORS.primary,
+  );
   drawRow(document, totalCells, 8);
 }
 
-/** An invoice issued with incomplete details can lack the IBAN or the name. */
+/** An invoice issued with incomplete details can lack the IBAN. */
 function hasPaymentCode({issuer, totalCents}) {
-  return Boolean(totalCents > 0 && issuer.iban && issuer.name);
+  return Boolean(totalCents > 0 && issuer.iban);
 }
 
 function listPaymentRows(invoice) {
@@ -56,11 +77,15 @@ function listPaymentRows(invoice) {
   const rows =
     totalCents > 0
       ? [
-          createRow(`Please pay ${formatCents(totalCents)} by ${formatFullDate(dueDate)}`, 'heading'),
+          createRow(
+            `Please pay ${formatCents(totalCents)} by ${formatFullDate(dueDate)}`,
+            'heading',
+          ),
           createDetailRow('IBAN', friendlyFormatIBAN(issuer.iban)),
           createDetailRow('Account holder', issuer.name),
           createDetailRow('Reference', number),
-          hasPaymentCode(invoice) && createRow('Or scan the code with your banking app.', 'label'),
+          hasPaymentCode(invoice) &&
+            createRow('Or scan the code with your banking app.', 'label'),
         ]
       : [
           createRow('No payment is due', 'heading'),
@@ -91,7 +116,8 @@ function drawPayment(document, invoice, rows, height) {
 
 /** Draws everything below the table, together on one page: totals, payment details and the legal notes. */
 export function drawSummary(document, invoice) {
-  const {type, agencyName, issuer, vatRateHundredths, vatExemptionText} = invoice;
+  const {type, agencyName, issuer, vatRateHundredths, vatExemptionText} =
+    invoice;
   const paymentRows = listPaymentRows(invoice);
   const paymentHeight = paymentRows.reduce(
     (height, cells) => height + measureRow(document, cells, 2),
@@ -99,17 +125,19 @@ export function drawSummary(document, invoice) {
   );
   const notes = [
     vatRateHundredths === null && vatExemptionText,
-    type === 'provider_to_client' && `Issued by ${agencyName} on behalf of ${issuer.name || 'the care provider'}`,
-  ]
-    .filter(Boolean)
-    .map(replaceMissingGlyphs);
+    type === 'provider_to_client' &&
+      `Issued by ${agencyName} on behalf of ${issuer.name}`,
+  ].filter(Boolean);
   const notesHeight = notes.reduce(
     (height, text) => height + measureRow(document, [{text, style: 'label'}]),
     0,
   );
 
   document.y += CELL_PADDING;
-  reserveHeight(document, TOTALS_HEIGHT + paymentHeight + notesHeight + 2 * SECTION_GAP);
+  reserveHeight(
+    document,
+    TOTALS_HEIGHT + paymentHeight + notesHeight + 2 * SECTION_GAP,
+  );
   drawTotals(document, invoice);
   document.y += SECTION_GAP;
   drawPayment(document, invoice, paymentRows, paymentHeight);

@@ -19,7 +19,11 @@ function drawFooters(document, title) {
       document,
       [
         {text: title, style: 'label'},
-        {text: `Page ${index + 1} of ${pageCount}`, style: 'label', align: 'right'},
+        {
+          text: `Page ${index + 1} of ${pageCount}`,
+          style: 'label',
+          align: 'right',
+        },
       ],
       6,
     );
@@ -38,7 +42,7 @@ export default async function renderInvoicePdf(invoice) {
     displayTitle: true,
     info: {
       Title: title,
-      Author: invoice.issuer.name ?? '',
+      Author: invoice.issuer.name,
       Creator: 'Curashift',
       CreationDate: new Date(invoice.issuedAt),
     },
