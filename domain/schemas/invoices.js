@@ -8,7 +8,7 @@ import {
   rateSchema,
   reasonSchema,
 } from './fields.js';
-import {breakMinutesSchema} from './timesheets.js';
+import {breakMinutesSchema, workedTimeFormSchema} from './timesheets.js';
 
 export const invoiceFilterSchema = datedPageSchema.extend({
   status: z
@@ -43,4 +43,18 @@ export const reissueSchema = z.object({
       'Each line can be corrected only once.',
     )
     .default([]),
+});
+
+/** One corrected line as it is typed. The other fields of an excluded line are ignored. */
+export const correctionFormSchema = z.discriminatedUnion('excluded', [
+  z.object({timesheetId: idSchema, excluded: z.literal(true)}),
+  workedTimeFormSchema.extend({
+    timesheetId: idSchema,
+    excluded: z.literal(false),
+    rate: rateSchema,
+  }),
+]);
+
+export const reissueFormSchema = z.object({
+  lines: z.array(correctionFormSchema),
 });

@@ -1,0 +1,72 @@
+import {useState} from 'react';
+import Chip from '~components/Common/Chip';
+import ChipRow from '~components/Common/ChipRow';
+import Column from '~components/Common/Column';
+import Row from '~components/Common/Row';
+import SearchInput from '~components/Common/SearchInput';
+import {useToday} from '~context/SessionContext';
+import {LIMITS} from '~domain/constants';
+import {findPeriodPreset} from '~utils/periods';
+import PeriodSheet from './PeriodSheet';
+
+const STATUS_OPTIONS = [
+  {label: 'All'},
+  {label: 'Outstanding', status: 'outstanding'},
+  {label: 'Overdue', status: 'overdue'},
+  {label: 'Paid', status: 'paid'},
+  {label: 'Credited', status: 'credited'},
+  {label: 'Drafts', status: 'draft'},
+];
+
+/**
+ * Search, period and status of the invoice list.
+ *
+ * Props: filter (`{search, status, from, to}`), onChange(changes).
+ */
+const InvoiceFilters = ({filter, onChange}) => {
+  const today = useToday();
+  const [isChoosingPeriod, setIsChoosingPeriod] = useState(false);
+  const hasPeriod = Boolean(filter.from || filter.to);
+  const periodLabel = findPeriodPreset(filter, today)?.label ?? 'Own dates';
+  return (
+    <>
+      <Row align="stretch">
+        <Column isFlexible>
+          <SearchInput
+            label="Search invoices"
+            placeholder="Number or name"
+            maxLength={LIMITS.nameLength}
+            value={filter.search}
+            onChangeText={search => onChange({search})}
+          />
+        </Column>
+        <Chip
+          icon="calendar"
+          label={hasPeriod ? periodLabel : 'Period'}
+          isSelected={hasPeriod}
+          onPress={() => setIsChoosingPeriod(true)}
+        />
+      </Row>
+      <ChipRow role="radiogroup" aria-label="Status">
+        {STATUS_OPTIONS.map(({label, status}) => (
+          <Chip
+            key={label}
+            role="radio"
+            label={label}
+            isSelected={status === filter.status}
+            onPress={() => onChange({status})}
+          />
+        ))}
+      </ChipRow>
+      {isChoosingPeriod && (
+        <PeriodSheet
+          period={filter}
+          onChange={onChange}
+          onClose={() => setIsChoosingPeriod(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default InvoiceFilters;
