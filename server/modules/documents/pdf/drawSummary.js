@@ -1,12 +1,6 @@
 import {friendlyFormatIBAN} from 'ibantools';
 import {formatCents, formatFullDate} from './format.js';
-import {
-  addBoxPath,
-  drawParagraph,
-  drawRow,
-  measureRow,
-  reserveHeight,
-} from './layout.js';
+import {addBoxPath, drawRow, measureRow} from './layout.js';
 import {drawPaymentCode} from './paymentCode.js';
 import {
   CELL_PADDING,
@@ -17,8 +11,9 @@ import {
 } from './style.js';
 
 const TOTALS_X = 280;
-const TOTALS_HEIGHT = 80;
+const TOTALS_HEIGHT = 88;
 const PAYMENT_PADDING = 14;
+const PAYMENT_ROW_PADDING = 2;
 const CODE_SIZE = 84;
 const PAYMENT_TEXT_WIDTH = CONTENT_WIDTH - CODE_SIZE - 3 * PAYMENT_PADDING;
 const PAYMENT_LABEL_WIDTH = 88;
@@ -41,6 +36,7 @@ function drawTotals(document, invoice) {
     formatCents(totalCents),
     'total',
   );
+  document.y += CELL_PADDING;
   drawRow(
     document,
     createTotalCells('Total excluding VAT', formatCents(subtotalCents), 'body'),
@@ -99,8 +95,23 @@ function listPaymentRows(invoice) {
   return rows.filter(Boolean);
 }
 
-function drawPayment(document, invoice, rows, height) {
+function measureRows(document, rows, padding) {
+  return rows.reduce(
+    (height, cells) => height + measureRow(document, cells, padding),
+    0,
+  );
+}
+
+function measurePayment(document, invoice) {
+  return (
+    measureRows(document, listPaymentRows(invoice), PAYMENT_ROW_PADDING) +
+    2 * PAYMENT_PADDING
+  );
+}
+
+function drawPayment(document, invoice) {
   const top = document.y;
+  const height = measurePayment(document, invoice);
   addBoxPath(document, height).lineWidth(0.75).stroke(COLORS.border);
   if (hasPaymentCode(invoice)) {
     drawPaymentCode(document, invoice, {
@@ -110,37 +121,37 @@ function drawPayment(document, invoice, rows, height) {
     });
   }
   document.y += PAYMENT_PADDING;
-  rows.forEach(cells => drawRow(document, cells, 2));
+  listPaymentRows(invoice).forEach(cells =>
+    drawRow(document, cells, PAYMENT_ROW_PADDING),
+  );
   document.y = top + height;
 }
 
-/** Draws everything below the table, together on one page: totals, payment details and the legal notes. */
-export function drawSummary(document, invoice) {
-  const {type, agencyName, issuer, vatRateHundredths, vatExemptionText} =
-    invoice;
-  const paymentRows = listPaymentRows(invoice);
-  const paymentHeight = paymentRows.reduce(
-    (height, cells) => height + measureRow(document, cells, 2),
-    2 * PAYMENT_PADDING,
-  );
-  const notes = [
-    vatRateHundredths === null && vatExemptionText,
+function listNoteRows(invoice) {
+  const {type, agencyName, issuer} = invoice;
+  return [
+    invoice.vatRateHundredths === null && invoice.vatExemptionText,
     type === 'provider_to_client' &&
       `Issued by ${agencyName} on behalf of ${issuer.name}`,
-  ].filter(Boolean);
-  const notesHeight = notes.reduce(
-    (height, text) => height + measureRow(document, [{text, style: 'label'}]),
-    0,
-  );
+  ]
+    .filter(Boolean)
+    .map(text => [{text, style: 'label'}]);
+}
 
-  document.y += CELL_PADDING;
-  reserveHeight(
-    document,
-    TOTALS_HEIGHT + paymentHeight + notesHeight + 2 * SECTION_GAP,
+export function measureSummary(document, invoice) {
+  return (
+    TOTALS_HEIGHT +
+    measurePayment(document, invoice) +
+    measureRows(document, listNoteRows(invoice)) +
+    2 * SECTION_GAP
   );
+}
+
+/** Draws the totals, payment details and legal notes. The caller reserves the height from measureSummary. */
+export function drawSummary(document, invoice) {
   drawTotals(document, invoice);
   document.y += SECTION_GAP;
-  drawPayment(document, invoice, paymentRows, paymentHeight);
+  drawPayment(document, invoice);
   document.y += SECTION_GAP;
-  notes.forEach(text => drawParagraph(document, text, 'label'));
+  listNoteRows(invoice).forEach(cells => drawRow(document, cells));
 }

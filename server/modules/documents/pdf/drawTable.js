@@ -22,7 +22,11 @@ const HEADER_CELLS = Object.values(COLUMNS).map(column => ({
 
 /** `texts` maps keys of COLUMNS to their text. */
 function createCells(texts, style) {
-  return Object.entries(texts).map(([key, text]) => ({...COLUMNS[key], text, style}));
+  return Object.entries(texts).map(([key, text]) => ({
+    ...COLUMNS[key],
+    text,
+    style,
+  }));
 }
 
 function formatHours(hoursHundredths) {
@@ -36,7 +40,13 @@ function createTitleCells({groupName, costCenterCode}, suffix = '') {
   }
   return [
     {...title, width: 300},
-    {text: `Cost centre ${costCenterCode}`, style: 'note', x: 320, width: 169, align: 'right'},
+    {
+      text: `Cost centre ${costCenterCode}`,
+      style: 'note',
+      x: 320,
+      width: 169,
+      align: 'right',
+    },
   ];
 }
 
@@ -71,7 +81,7 @@ function drawHeader(document) {
 }
 
 /** A group's title stays on the page of its first line, and its subtotal on the page of its last. */
-function drawGroup(document, lines, isFirstGroup) {
+function drawGroup(document, lines, {isFirstGroup, trailingHeight}) {
   const subtotalCells = createSubtotalCells(lines);
   const measureHeight = cells => measureRow(document, cells, ROW_PADDING);
   lines.forEach((line, index) => {
@@ -83,7 +93,9 @@ function drawGroup(document, lines, isFirstGroup) {
       (isTableStart ? measureHeight(HEADER_CELLS) : 0) +
         (isFirstLine ? GROUP_GAP + measureHeight(createTitleCells(line)) : 0) +
         measureHeight(cells) +
-        (line === lines.at(-1) ? measureHeight(subtotalCells) : 0),
+        (line === lines.at(-1)
+          ? measureHeight(subtotalCells) + trailingHeight
+          : 0),
     );
     if (isNewPage || isTableStart) {
       drawHeader(document);
@@ -99,7 +111,16 @@ function drawGroup(document, lines, isFirstGroup) {
   drawRow(document, subtotalCells, ROW_PADDING);
 }
 
-/** Draws the lines grouped by unit, and repeats the table header on every page. */
-export function drawTable(document, {lines}) {
-  groupInvoiceLines(lines).forEach((group, index) => drawGroup(document, group.lines, index === 0));
+/**
+ * Draws the lines grouped by unit, and repeats the table header on every page.
+ * It leaves `trailingHeight` free below the last line, so the totals never stand alone on a page.
+ */
+export function drawTable(document, lines, trailingHeight) {
+  const groups = groupInvoiceLines(lines);
+  for (const group of groups) {
+    drawGroup(document, group.lines, {
+      isFirstGroup: group === groups[0],
+      trailingHeight: group === groups.at(-1) ? trailingHeight : 0,
+    });
+  }
 }

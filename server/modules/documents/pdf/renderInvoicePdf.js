@@ -2,7 +2,7 @@
 import {once} from 'node:events';
 import PDFDocument from 'pdfkit';
 import {drawHeading} from './drawHeading.js';
-import {drawSummary} from './drawSummary.js';
+import {drawSummary, measureSummary} from './drawSummary.js';
 import {drawTable} from './drawTable.js';
 import {FONTS} from './fonts.js';
 import {getDocumentTitle} from './format.js';
@@ -50,7 +50,7 @@ export default async function renderInvoicePdf(invoice) {
   const chunks = [];
   document.on('data', chunk => chunks.push(chunk));
   drawHeading(document, invoice);
-  drawTable(document, invoice);
+  drawTable(document, invoice.lines, measureSummary(document, invoice));
   drawSummary(document, invoice);
   drawFooters(document, title);
   document.end();
