@@ -4,12 +4,12 @@ import {recordEvent} from '../../core/events.js';
 import {listCoordinatorIds, pickScopeIds} from '../../core/scope.js';
 import {notifyUsers} from '../notifications/notifyUsers.js';
 
-/** Appends an event to the CRM history of `user`, or of their institution. */
-export function recordAccountEvent(context, type, user, details) {
-  const subject =
-    user.role === 'provider'
-      ? {providerId: user.id}
-      : {recipientId: user.role === 'client' ? user.id : user.institutionId};
+/** Records an event; that of a provider or client also shows in their CRM history. */
+export function recordAccountEvent(context, type, {id, role}, details) {
+  const subject = {
+    providerId: role === 'provider' ? id : null,
+    recipientId: role === 'client' ? id : null,
+  };
   recordEvent(context, type, subject, details);
 }
 

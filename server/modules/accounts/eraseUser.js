@@ -9,8 +9,10 @@ import {PROFILE_TABLES} from './users.js';
 const DELETED_NAME = 'Deleted account';
 
 const HOME_SERVICE_IDS = 'SELECT id FROM services WHERE client_id = @id';
-const REQUEST_IDS = `SELECT id FROM service_requests WHERE requester_id = @id
-  UNION ALL SELECT request_id FROM services WHERE client_id = @id`;
+// A removed member's request can still be in progress, and its providers need the notes.
+const REQUEST_IDS = `SELECT id FROM service_requests WHERE target_id = @id
+  UNION ALL SELECT id FROM service_requests
+  WHERE requester_id = @id AND offered_count + assigned_count = 0 AND coalesce(open_until, 0) <= @now`;
 // Other users' notifications that can contain the name: those that the user caused, or that are about their work.
 const MENTION_IDS = `SELECT id FROM notifications WHERE actor_id = @id
   UNION ALL SELECT id FROM notifications WHERE subject_id IN (
@@ -30,6 +32,9 @@ const USER_STATEMENTS = [
   'DELETE FROM planner_scopes WHERE user_id = @id',
   'DELETE FROM provider_qualifications WHERE provider_id = @id',
   'DELETE FROM invitations WHERE agency_id = @agencyId AND @id IN (created_by_id, contact_id)',
+  // An invitation to this address stays valid, for someone who registers again with the right role.
+  'UPDATE invitations SET email = NULL WHERE email = @email',
+  'DELETE FROM contact_blocks WHERE contact_id = @id',
   `UPDATE notifications SET title = replace(title, @name, @deletedName), body = replace(body, @name, @deletedName)
    WHERE id IN (${MENTION_IDS}) AND instr(title || body, @name)`,
   `UPDATE mail_outbox SET subject = replace(subject, @name, @deletedName), text = replace(text, @name, @deletedName)

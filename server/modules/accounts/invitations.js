@@ -2,14 +2,12 @@ import {LIMITS} from '../../../domain/constants.js';
 import {ROLE_LABELS} from '../../../domain/labels.js';
 import {RuleError} from '../../../domain/RuleError.js';
 import {DAY_MS} from '../../../domain/time.js';
-import {queueSignal} from '../../core/context.js';
 import {
   createCode,
   createId,
   hashSecret,
   normalizeCode,
 } from '../../core/identifiers.js';
-import {pickScopeIds} from '../../core/scope.js';
 import {insertRow, selectRow, updateRows} from '../../database/statements.js';
 import {replaceScopes} from '../organisation/plannerScopes.js';
 
@@ -64,7 +62,7 @@ export function consumeCode(context, typedCode, role) {
 
 /** Makes `userId` a member if `grant`, a result of consumeCode, is an invitation. */
 export function grantMembership(context, userId, grant) {
-  const {id: invitationId, agencyId, institutionId, scopes} = grant;
+  const {id: invitationId, institutionId, scopes} = grant;
   if (!invitationId) {
     return;
   }
@@ -75,8 +73,4 @@ export function grantMembership(context, userId, grant) {
     {institutionId, hasMembership: true},
   );
   replaceScopes(context, userId, scopes);
-  queueSignal(context, {
-    topics: ['agency', 'organisation', 'crm'],
-    scope: pickScopeIds({agencyId, institutionId}),
-  });
 }

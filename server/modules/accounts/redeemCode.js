@@ -54,10 +54,7 @@ export function redeemCode(context, {invitationCode}) {
   ) {
     signalAccountChange(context, user);
     queueSignal(context, {topics: ['agency'], userIds: [user.id]});
-    publishRegistration(context, updated, {
-      // The flag restarts a contact's CRM history. A new member must not restart their institution's.
-      hasChangedAgency: hasChangedAgency && user.status === 'pending',
-    });
+    publishRegistration(context, updated, {hasChangedAgency});
   }
   return updated;
 }

@@ -1,87 +1,49 @@
-import {isDeepStrictEqual} from 'node:util';
-import {DAY_MS} from '../../../domain/time.js';
 import {queueSignal, runTransaction} from '../../core/context.js';
 import {pickScopeIds} from '../../core/scope.js';
-import {selectRows} from '../../database/statements.js';
-import {SERVICE_SELECT} from '../services/queries.js';
-import {notifyAboutService} from '../services/transitionService.js';
+import {reopenUnqualifiedOffers} from '../crm/releaseServices.js';
 import {
   notifyCoordinators,
   recordAccountEvent,
   signalAccountChange,
 } from './accountEvents.js';
 import {runWithCurrentPassword} from './credentials.js';
+import {
+  compareQualifications,
+  listChangedFields,
+  notifyAboutAddressChange,
+} from './profileChanges.js';
 import {saveProfile} from './profiles.js';
 import {getOwnUser} from './users.js';
 
-const HOME_ADDRESS_FIELDS = ['homeAddress', 'postalCode', 'city'];
-const QUALIFICATION_FIELDS = ['qualifications', 'confirmedQualifications'];
-
-function subtractValues(values, excludedValues) {
-  return values.filter(value => !excludedValues.includes(value));
-}
-
-function listChangedFields(user, updated) {
-  const [oldValues, newValues] = [user, updated].map(
-    ({name, phone, providerProfile, clientProfile}) => ({
-      name,
-      phone,
-      ...providerProfile,
-      ...clientProfile,
-    }),
+function publishQualificationChange(context, previous, provider) {
+  const {added, removed} = compareQualifications(
+    previous.providerProfile,
+    provider.providerProfile,
   );
-  return Object.keys(newValues).filter(
-    field => !isDeepStrictEqual(oldValues[field], newValues[field]),
-  );
-}
-
-function publishQualificationChange(context, provider, updated) {
-  const oldNames = provider.providerProfile.qualifications;
-  const newNames = updated.providerProfile.qualifications;
-  const added = subtractValues(newNames, oldNames);
-  recordAccountEvent(context, 'account.qualifications', updated, {
+  if (added.length + removed.length === 0) {
+    return;
+  }
+  recordAccountEvent(context, 'account.qualifications', provider, {
     added,
-    removed: subtractValues(oldNames, newNames),
+    removed,
   });
+  reopenUnqualifiedOffers(context, provider.id);
   // Approving a pending provider confirms all their qualifications at once.
-  if (added.length > 0 && updated.status !== 'pending') {
-    notifyCoordinators(context, updated, {
+  if (added.length > 0 && provider.status !== 'pending') {
+    notifyCoordinators(context, provider, {
       title: 'A qualification needs confirming',
-      body: `${updated.name || updated.email} added: ${added.join(', ')}.`,
+      body: `${provider.name || provider.email} added: ${added.join(', ')}.`,
     });
   }
-}
-
-/** Notifies each provider once, about their next service at the client's home. */
-function notifyAboutAddressChange(context) {
-  const services = selectRows(
-    context,
-    `${SERVICE_SELECT}
-     WHERE s.client_id = @actorId AND s.starts_at > @now - ${DAY_MS} AND s.ends_at > @now
-       AND s.status = 'assigned'
-     ORDER BY s.starts_at DESC`,
-  );
-  const nextServices = new Map(
-    services.map(service => [service.providerId, service]),
-  );
-  for (const [providerId, service] of nextServices) {
-    notifyAboutService(context, [providerId], service, {
-      title: 'A client’s address has changed',
-    });
-  }
-  queueSignal(context, {
-    topics: ['services'],
-    userIds: [...nextServices.keys()],
-  });
 }
 
 function applyChanges(context, changes) {
-  const user = getOwnUser(context);
-  const updated = saveProfile(context, user, changes);
-  const changedFields = listChangedFields(user, updated);
-  const fields = subtractValues(changedFields, QUALIFICATION_FIELDS);
+  const previous = getOwnUser(context);
+  const user = saveProfile(context, previous, changes);
+  const fields = listChangedFields(previous, user);
   if (fields.length > 0) {
-    recordAccountEvent(context, 'account.update', updated, {fields});
+    recordAccountEvent(context, 'account.update', user, {fields});
+    notifyAboutAddressChange(context, user, fields);
     // Drafts show the parties' current details.
     queueSignal(context, {
       topics: ['invoices'],
@@ -89,17 +51,11 @@ function applyChanges(context, changes) {
       userIds: [user.id],
     });
   }
-  if (changedFields.includes('qualifications')) {
-    publishQualificationChange(context, user, updated);
+  if (user.providerProfile) {
+    publishQualificationChange(context, previous, user);
   }
-  if (
-    user.role === 'client' &&
-    HOME_ADDRESS_FIELDS.some(field => fields.includes(field))
-  ) {
-    notifyAboutAddressChange(context);
-  }
-  signalAccountChange(context, updated);
-  return updated;
+  signalAccountChange(context, user);
+  return user;
 }
 
 export function updateOwnAccount(

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Checklist from '~components/Common/Checklist';
 import {useUser} from '~context/SessionContext';
+import {listMissingBillingFields} from '~domain/billing';
 
 const listProviderSteps = profile => [
   {
@@ -15,7 +16,7 @@ const listProviderSteps = profile => [
     icon: 'bank-outline',
     title: 'Billing details',
     subtitle: 'Needed before your first invoice',
-    isDone: Boolean(profile.iban),
+    isDone: listMissingBillingFields(profile).length === 0,
   },
 ];
 

@@ -12,13 +12,16 @@ import {useApiForm} from '~hooks/useApiForm';
 const SETTLEMENT_TEXT =
   'Assigned services and hours without an invoice must be settled first.';
 const STAFF_CONSEQUENCE = {
-  title: 'Your open requests are cancelled',
+  title: 'Your open requests go to a colleague',
   subtitle:
-    'To keep them, ask a colleague to take them over first. That is required where a service is assigned.',
+    'Without a colleague they are cancelled. A request with assigned services must be taken over first.',
 };
 const CONSEQUENCES_BY_ROLE = {
   provider: {title: 'Your offers are declined', subtitle: SETTLEMENT_TEXT},
-  client: {...STAFF_CONSEQUENCE, subtitle: SETTLEMENT_TEXT},
+  client: {
+    title: 'Your open requests are cancelled',
+    subtitle: SETTLEMENT_TEXT,
+  },
 };
 
 /** Names what deleting the account does, and deletes it once the password confirms it. */
