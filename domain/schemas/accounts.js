@@ -32,8 +32,12 @@ export const redemptionSchema = z.object({
   invitationCode: requireText(lineSchema, 'Enter the code.'),
 });
 
+export const PASSWORD_REQUIRED_MESSAGE = 'Enter your current password.';
+
 export const passwordConfirmationSchema = z.object({
-  currentPassword: requireText(z.string(), 'Enter your current password.'),
+  currentPassword: z
+    .string(PASSWORD_REQUIRED_MESSAGE)
+    .min(1, PASSWORD_REQUIRED_MESSAGE),
 });
 
 export const passwordChangeSchema = passwordConfirmationSchema.extend({

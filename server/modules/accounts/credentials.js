@@ -4,6 +4,7 @@ import {
 } from '@node-rs/argon2';
 import {LIMITS} from '../../../domain/constants.js';
 import {RuleError} from '../../../domain/RuleError.js';
+import {PASSWORD_REQUIRED_MESSAGE} from '../../../domain/schemas/accounts.js';
 import {formatCount} from '../../../domain/text.js';
 import {MINUTE_MS} from '../../../domain/time.js';
 import {runTransaction} from '../../core/context.js';
@@ -75,7 +76,7 @@ export function runWithCurrentPassword(
   const createError = message =>
     new RuleError(message, {field: 'currentPassword'});
   if (!currentPassword) {
-    throw createError('Enter your current password.');
+    throw createError(PASSWORD_REQUIRED_MESSAGE);
   }
   const credentials = {
     email: getOwnUser(context).email,

@@ -1,6 +1,7 @@
 import {
   executeStatement,
   insertRow,
+  selectValues,
   updateRows,
 } from '../../database/statements.js';
 import {replacePassword} from './passwords.js';
@@ -35,10 +36,6 @@ const USER_STATEMENTS = [
   // An invitation to this address stays valid, for someone who registers again with the right role.
   'UPDATE invitations SET email = NULL WHERE email = @email',
   'DELETE FROM contact_blocks WHERE contact_id = @id',
-  `UPDATE notifications SET title = replace(title, @name, @deletedName), body = replace(body, @name, @deletedName)
-   WHERE id IN (${MENTION_IDS}) AND instr(title || body, @name)`,
-  `UPDATE mail_outbox SET subject = replace(subject, @name, @deletedName), text = replace(text, @name, @deletedName)
-   WHERE notification_id IN (${MENTION_IDS})`,
   `UPDATE service_requests SET notes = '' WHERE id IN (${REQUEST_IDS}) AND notes <> ''`,
   `UPDATE services SET cancel_reason = NULL WHERE client_id = @id AND cancel_reason IS NOT NULL`,
   `UPDATE timesheets SET note = '', reject_reason = NULL
@@ -47,12 +44,29 @@ const USER_STATEMENTS = [
    WHERE (provider_id = @id OR recipient_id = @id) AND details_json ->> 'reason' IS NOT NULL`,
 ];
 
-function executeForUser(context, statements, {id, agencyId, email, name}) {
-  for (const sql of statements) {
-    executeStatement(context, sql, {
-      id,
-      agencyId,
-      email,
+const MENTION_STATEMENTS = [
+  `UPDATE notifications SET title = replace(title, @name, @deletedName), body = replace(body, @name, @deletedName)
+   WHERE id IN (SELECT value FROM json_each(@ids)) AND instr(title || body, @name)`,
+  `UPDATE mail_outbox SET subject = replace(subject, @name, @deletedName), text = replace(text, @name, @deletedName)
+   WHERE notification_id IN (SELECT value FROM json_each(@ids))`,
+];
+
+function executeStatements(context, statements, parameters) {
+  statements.forEach(sql => executeStatement(context, sql, parameters));
+}
+
+/** Replaces the names of `user` in other users' notifications, which stay because they can still need action. */
+function eraseMentions(context, user) {
+  const ids = JSON.stringify(selectValues(context, MENTION_IDS, user));
+  // A business or billing name can contain the person's name, so it is replaced first.
+  const names = [
+    user.providerProfile?.businessName,
+    user.clientProfile?.billingName,
+    user.name,
+  ];
+  for (const name of new Set(names.filter(Boolean))) {
+    executeStatements(context, MENTION_STATEMENTS, {
+      ids,
       name,
       deletedName: DELETED_NAME,
     });
@@ -61,7 +75,7 @@ function executeForUser(context, statements, {id, agencyId, email, name}) {
 
 /** Deletes the coordinators' notes and notifications about `user`. */
 export function eraseCrmData(context, user) {
-  executeForUser(context, CRM_STATEMENTS, user);
+  executeStatements(context, CRM_STATEMENTS, user);
 }
 
 /**
@@ -72,7 +86,8 @@ export function eraseUser(context, user) {
   const {id} = user;
   const profileTable = PROFILE_TABLES[user.role];
   replacePassword(context, id, null);
-  executeForUser(context, [...CRM_STATEMENTS, ...USER_STATEMENTS], user);
+  executeStatements(context, [...CRM_STATEMENTS, ...USER_STATEMENTS], user);
+  eraseMentions(context, user);
   if (profileTable) {
     executeStatement(
       context,

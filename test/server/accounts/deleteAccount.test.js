@@ -118,7 +118,7 @@ for (const [role, createContact, profile, notes] of [
     assert.deepEqual(listMarkedTables(database), []);
     const invoice = await coordinator.get(`/invoices/${id}`);
     for (const field of ['issuer', 'recipient', 'lines', 'total']) {
-      assert.deepEqual(invoice[field] ?? null, expectedInvoice[field]);
+      assert.deepEqual(invoice[field], expectedInvoice[field]);
     }
     assertError(
       await coordinator.send('GET', `/crm/contacts/${account.id}`),
