@@ -68,7 +68,7 @@ export function approveContact(context, {id, qualifications, expectedStatus}) {
       : contact.status;
   if (contact.type === 'provider') {
     const names = qualifications ?? contact.providerProfile.qualifications;
-    saveQualifications(context, {...contact, status}, names, names);
+    saveQualifications(context, {...contact, status}, {names});
   }
   if (status === 'pending') {
     updateStatus(context, contact, 'active');

@@ -29,8 +29,12 @@ function compareQualifications(previous, current) {
 }
 
 /** replaceQualifications with its event and notification. Offers that need a removed qualification reopen. */
-export function saveQualifications(context, provider, names, confirmedNames) {
-  replaceQualifications(context, provider, names, confirmedNames);
+export function saveQualifications(
+  context,
+  provider,
+  {names, confirmedNames = names, field},
+) {
+  replaceQualifications(context, provider, names, confirmedNames, field);
   const changes = compareQualifications(
     provider.providerProfile,
     getContact(context, provider.id).providerProfile,
@@ -65,25 +69,22 @@ function getProvider(context, id) {
 export function confirmQualification(context, {id, qualification}) {
   const provider = getProvider(context, id);
   const {qualifications, confirmedQualifications} = provider.providerProfile;
-  saveQualifications(
-    context,
-    provider,
-    [...qualifications, qualification],
-    [...confirmedQualifications, qualification],
-  );
+  saveQualifications(context, provider, {
+    names: [...qualifications, qualification],
+    confirmedNames: [...confirmedQualifications, qualification],
+    field: 'qualification',
+  });
   return readContact(context, {id});
 }
 
 export function removeQualification(context, {id, qualification}) {
   const provider = getProvider(context, id);
   const {qualifications, confirmedQualifications} = provider.providerProfile;
-  saveQualifications(
-    context,
-    provider,
-    qualifications.filter(
+  saveQualifications(context, provider, {
+    names: qualifications.filter(
       name => normalizeSearchText(name) !== normalizeSearchText(qualification),
     ),
-    confirmedQualifications,
-  );
+    confirmedNames: confirmedQualifications,
+  });
   return readContact(context, {id});
 }

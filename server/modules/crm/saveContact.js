@@ -1,6 +1,5 @@
 import {RuleError} from '../../../domain/RuleError.js';
 import {printableSchema} from '../../../domain/schemas/fields.js';
-import {normalizeSearchText} from '../../../domain/text.js';
 import {ApiError} from '../../core/errors.js';
 import {
   executeStatement,
@@ -10,6 +9,7 @@ import {
 import {replaceQualifications, saveProfile} from '../accounts/profiles.js';
 import {insertUser} from '../accounts/users.js';
 import {insertUnit} from '../organisation/createUnit.js';
+import {applyUnitChanges} from '../organisation/updateUnit.js';
 import {notifyContact, recordContactChange} from './contactEvents.js';
 import {getContact} from './getContact.js';
 import {saveQualifications} from './qualifications.js';
@@ -102,29 +102,24 @@ function updatePerson(context, contact, {email, ...changes}) {
         previous.confirmedQualifications.includes(name) ||
         !previous.qualifications.includes(name),
     );
-    saveQualifications(context, contact, qualifications, confirmedNames);
+    saveQualifications(context, contact, {
+      names: qualifications,
+      confirmedNames,
+      field: 'providerProfile.qualifications',
+    });
   }
 }
 
 function updateInstitution(context, contact, changes) {
-  const {name, email, phone, postalCode, city, costCenterCode} = changes;
-  const {error} = printableSchema.optional().safeParse(name);
+  const {providerProfile, clientProfile, ...unitChanges} = changes;
+  const {error} = printableSchema.optional().safeParse(changes.name);
   if (error) {
     throw new RuleError(error.issues[0].message, {field: 'name'});
   }
-  if (email !== contact.email) {
-    assertEmailAvailable(context, contact.type, email);
+  if (changes.email !== contact.email) {
+    assertEmailAvailable(context, contact.type, changes.email);
   }
-  updateRows(
-    context,
-    'units',
-    {id: contact.id},
-    {
-      ...{name, email, phone, postalCode, city, costCenterCode},
-      address: changes.billingAddress,
-      searchText: name && normalizeSearchText(name),
-    },
-  );
+  applyUnitChanges(context, contact, unitChanges);
 }
 
 /** Lists the names of the text, number and boolean fields that differ, profile fields included. */

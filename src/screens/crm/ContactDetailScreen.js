@@ -1,0 +1,21 @@
+import Screen from '~components/Layout/Screen';
+import {useContact} from '~hooks/useContacts';
+import ContactDetail from './components/ContactDetail';
+import {TYPE_LABELS} from './contactLabels';
+
+/** One contact on a page of its own. Params: id. */
+const ContactDetailScreen = ({route, navigation}) => {
+  const {id} = route.params;
+  const {data: contact} = useContact(id);
+  return (
+    <Screen title={TYPE_LABELS[contact?.type] ?? 'Contact'} subtitle="CRM">
+      <ContactDetail
+        key={id}
+        id={id}
+        onOpenContact={next => navigation.setParams({id: next.id})}
+      />
+    </Screen>
+  );
+};
+
+export default ContactDetailScreen;

@@ -1,0 +1,95 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import Button from '~components/Common/Button';
+import ConfirmSheet from '~components/Common/ConfirmSheet';
+import Pill from '~components/Common/Pill';
+import {useNow} from '~context/SessionContext';
+import {describeService} from '~domain/labels';
+import {useAcceptOffer} from '~hooks/useServices';
+import {getContactName} from '../contactLabels';
+import ServiceSection from './ServiceSection';
+
+const AcceptanceSheet = ({service, providerName, onClose}) => {
+  const acceptance = useAcceptOffer();
+  return (
+    <ConfirmSheet
+      title={`Accept for ${providerName}?`}
+      message={`${describeService(service)}\n\nAccept only what they have agreed to. The service is assigned to them, and its history names you.`}
+      confirmLabel="Accept"
+      isPending={acceptance.isPending}
+      onClose={onClose}
+      onConfirm={() =>
+        acceptance.submit(
+          {id: service.id, version: service.version},
+          {
+            successMessage: `The service is assigned to ${providerName}.`,
+            onSuccess: onClose,
+          },
+        )
+      }
+    />
+  );
+};
+
+/**
+ * A provider's offers and assigned services, where a coordinator accepts and submits hours for them.
+ *
+ * Props: contact.
+ */
+const ProviderServices = ({contact}) => {
+  const navigation = useNavigation();
+  const now = useNow();
+  const [offerToAccept, setOfferToAccept] = useState(null);
+
+  const getOfferProps = service => ({
+    footer: (
+      <Button
+        variant="secondary"
+        isCompact
+        label="Accept for them"
+        onPress={() => setOfferToAccept(service)}
+      />
+    ),
+  });
+
+  const getAssignmentProps = ({id, startsAt, timesheet}) => ({
+    pill: timesheet ? (
+      <Pill status={timesheet.status} label={`Hours ${timesheet.status}`} />
+    ) : undefined,
+    footer: Date.parse(startsAt) <= now &&
+      timesheet?.status !== 'submitted' && (
+        <Button
+          variant="secondary"
+          isCompact
+          label="Submit hours for them"
+          onPress={() => navigation.navigate('Hours', {serviceId: id})}
+        />
+      ),
+  });
+
+  return (
+    <>
+      <ServiceSection
+        title="Offers"
+        filter={{providerId: contact.id, status: 'offered'}}
+        emptyMessage="No offer is waiting for their answer."
+        getCardProps={getOfferProps}
+      />
+      <ServiceSection
+        title="Schedule"
+        filter={{providerId: contact.id, status: 'assigned'}}
+        emptyMessage="Nothing is assigned. Completed services are in the history."
+        getCardProps={getAssignmentProps}
+      />
+      {offerToAccept && (
+        <AcceptanceSheet
+          service={offerToAccept}
+          providerName={getContactName(contact)}
+          onClose={() => setOfferToAccept(null)}
+        />
+      )}
+    </>
+  );
+};
+
+export default ProviderServices;
