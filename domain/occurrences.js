@@ -9,6 +9,7 @@ import {
 } from './dates.js';
 import {RuleError} from './RuleError.js';
 import {
+  DAY_MS,
   formatInstant,
   getClockTime,
   getEndDate,
@@ -36,8 +37,17 @@ export function resolveOccurrence({date, start, end}, timeZone) {
   return {date, startsAt, endsAt};
 }
 
+/** Returns the first and last date that a service can be requested for. */
+export function getDateLimits(today) {
+  return {
+    minDate: addDays(today, -LIMITS.daysBack),
+    maxDate: addToDate(today, {years: LIMITS.yearsAhead}),
+  };
+}
+
 function assertDateRange({date, repeat}, today) {
-  if (date < addDays(today, -LIMITS.daysBack)) {
+  const {minDate, maxDate} = getDateLimits(today);
+  if (date < minDate) {
     throw new RuleError(
       `You can record a service up to ${LIMITS.daysBack} days back.`,
       {field: 'date'},
@@ -48,11 +58,10 @@ function assertDateRange({date, repeat}, today) {
       field: 'repeat.until',
     });
   }
-  const latestDate = addToDate(today, {years: LIMITS.yearsAhead});
-  if ((repeat?.until ?? date) > latestDate) {
+  if ((repeat?.until ?? date) > maxDate) {
     throw new RuleError(
       `You can request up to ${LIMITS.yearsAhead} years ahead.`,
-      {field: date > latestDate ? 'date' : 'repeat.until'},
+      {field: date > maxDate ? 'date' : 'repeat.until'},
     );
   }
 }
@@ -120,4 +129,12 @@ export function findFirstRepeatDate(date, weekdays) {
   const weekday = getWeekday(date);
   const offsets = weekdays.map(other => (other - weekday + 7) % 7);
   return offsets.length > 0 ? addDays(date, Math.min(...offsets)) : date;
+}
+
+/** Counts the weeks from `firstDate` to `lastDate`, both included; a part of a week counts as one. */
+export function countWeeks(firstDate, lastDate) {
+  return (
+    Math.floor((Date.parse(lastDate) - Date.parse(firstDate)) / (7 * DAY_MS)) +
+    1
+  );
 }

@@ -55,7 +55,7 @@ export function takeOverRequest(context, {id}) {
       context,
       request,
       services,
-      `${actor.name || 'A colleague'} took over your request`,
+      `${actor.name || 'A colleague'} took over a request`,
     );
   }
   return readRequest(context, {id});

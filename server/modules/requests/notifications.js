@@ -2,9 +2,11 @@
 import {describeService} from '../../../domain/labels.js';
 import {formatCount} from '../../../domain/text.js';
 import {DAY_MS} from '../../../domain/time.js';
-import {listUserIdsInScope} from '../../core/scope.js';
 import {listQualifiedProviderIds} from '../candidates/availability.js';
-import {notifyAboutService} from '../services/transitionService.js';
+import {
+  listRequesterIds,
+  notifyAboutService,
+} from '../services/transitionService.js';
 
 function describeServices(services) {
   const description = describeService(services[0]);
@@ -38,14 +40,12 @@ export function notifyProviders(context, services, formatTitle) {
   }
 }
 
-/** Notifies the requester about `services`, unless the request has left their scope. */
+/** Notifies the requesting side of `request` about `services`. */
 export function notifyRequester(context, request, services, title) {
-  if (listUserIdsInScope(context, request).includes(request.requesterId)) {
-    notifyAboutServices(context, [request.requesterId], services, {
-      title,
-      subject: {type: 'request', id: request.id},
-    });
-  }
+  notifyAboutServices(context, listRequesterIds(context, request), services, {
+    title,
+    subject: {type: 'request', id: request.id},
+  });
 }
 
 /** Tells the preferred provider of their offers, and the other qualified providers of open services that start within 24 hours. */

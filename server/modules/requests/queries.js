@@ -25,7 +25,7 @@ export function buildNextStartSelect(condition) {
 const REQUEST_SELECT = `
   SELECT r.*, iif(r.open_until > @now, 'open', r.base_status) AS status,
     iif(r.open_count OR r.offered_count, ${buildNextStartSelect(UNFILLED_CONDITION)}, NULL) AS next_unfilled_starts_at,
-    requester.name AS requester_name, institution.name AS institution_name,
+    requester.name AS requester_name, requester.role AS requester_role, institution.name AS institution_name,
     location.name AS location_name, location.city, department.name AS department_name,
     client.name AS client_name, location.is_archived OR department.is_archived AS is_archived,
     iif(r.level = 'institution', (

@@ -1,0 +1,31 @@
+import Notice from '~components/Common/Notice';
+import {useUser} from '~context/SessionContext';
+import {useAgency} from '~hooks/useAgency';
+
+/** Explains what a blocked account or an unverified institution cannot do. Renders nothing for others. */
+const AccountNotice = () => {
+  const {status, institutionStatus, institutionName, agencyName} = useUser();
+  const phone = useAgency().data?.phone;
+  if (status === 'blocked') {
+    return (
+      <Notice
+        tone="danger"
+        icon="lock-outline"
+        title={`${institutionName ?? 'Your account'} is blocked.`}
+        message={`You cannot make or change requests. You can still approve hours and read invoices. Contact ${agencyName}${phone ? ` on ${phone}` : ''}.`}
+      />
+    );
+  }
+  return (
+    institutionStatus === 'pending' && (
+      <Notice
+        tone="warning"
+        icon="shield-alert-outline"
+        title="Not yet verified"
+        message={`You can already request services. Once ${agencyName} has verified your institution, you can also choose a preferred provider.`}
+      />
+    )
+  );
+};
+
+export default AccountNotice;

@@ -1,0 +1,97 @@
+import {useState} from 'react';
+import Button from '~components/Common/Button';
+import ConfirmSheet from '~components/Common/ConfirmSheet';
+import ListCard from '~components/Common/ListCard';
+import ListRow from '~components/Common/ListRow';
+import {useUser} from '~context/SessionContext';
+import {formatMoney} from '~domain/money';
+import {formatCount} from '~domain/text';
+import {useTakeOverRequest} from '~hooks/useRequests';
+import {joinParts} from '~utils/format';
+import NotesSheet from './NotesSheet';
+
+/**
+ * The requester, rate and notes of a request, each with what changes it.
+ *
+ * Props: request, canChange, onCancelAndCopy (absent when nothing can be cancelled).
+ */
+const RequestFacts = ({request, canChange, onCancelAndCopy}) => {
+  const user = useUser();
+  const takeOver = useTakeOverRequest();
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+  const requesterName = request.requesterName || 'A colleague';
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon="account-outline"
+          title={request.requesterId === user.id ? 'You' : requesterName}
+          subtitle="Requester"
+          action={
+            user.status === 'active' &&
+            !canChange && (
+              <Button
+                variant="link"
+                label="Take over"
+                onPress={() => setOpenSheet('takeOver')}
+              />
+            )
+          }
+        />
+        <ListRow
+          icon="currency-eur"
+          title={`${formatMoney(request.rate)} an hour`}
+          subtitle={joinParts(
+            `${formatCount(request.workerCount, 'person', 'people')} at a time`,
+            Number(request.feePerHour) > 0 &&
+              `plus an agency fee of ${formatMoney(request.feePerHour)} an hour`,
+          )}
+        />
+        <ListRow
+          icon="note-text-outline"
+          title="Notes"
+          subtitle={request.notes || 'None'}
+          action={
+            canChange && (
+              <Button
+                variant="link"
+                label="Edit"
+                aria-label="Edit notes"
+                onPress={() => setOpenSheet('notes')}
+              />
+            )
+          }
+        />
+        {onCancelAndCopy && (
+          <ListRow
+            icon="file-replace-outline"
+            title="Cancel and copy"
+            subtitle="To change anything but the notes"
+            onPress={onCancelAndCopy}
+          />
+        )}
+      </ListCard>
+      {openSheet === 'notes' && (
+        <NotesSheet request={request} onClose={closeSheet} />
+      )}
+      {openSheet === 'takeOver' && (
+        <ConfirmSheet
+          title="Take over this request?"
+          message={`You become its requester: you get its messages, and you can edit its notes or cancel it. ${requesterName} is told.`}
+          confirmLabel="Take over"
+          isPending={takeOver.isPending}
+          onClose={closeSheet}
+          onConfirm={() =>
+            takeOver.submit(request, {
+              successMessage: 'The request is yours now.',
+              onSuccess: closeSheet,
+            })
+          }
+        />
+      )}
+    </>
+  );
+};
+
+export default RequestFacts;

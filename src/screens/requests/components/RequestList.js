@@ -1,0 +1,117 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+import Chip from '~components/Common/Chip';
+import ChipRow from '~components/Common/ChipRow';
+import Column from '~components/Common/Column';
+import SegmentedControl from '~components/Common/SegmentedControl';
+import PagedList from '~components/Layout/PagedList';
+import InstitutionChecklist from '~components/Unit/InstitutionChecklist';
+import {useUser} from '~context/SessionContext';
+import {REQUEST_STATUSES} from '~domain/schemas/requests';
+import {DEFAULT_REQUEST_FILTER, useRequests} from '~hooks/useRequests';
+import {capitalizeText} from '~utils/format';
+import {useIsWide} from '~utils/useIsWide';
+import AccountNotice from './AccountNotice';
+import RequestCard from './RequestCard';
+import UpcomingVisits from './UpcomingVisits';
+
+const OWNER_OPTIONS = [
+  {value: false, label: 'Team', icon: 'account-multiple-outline'},
+  {value: true, label: 'Mine', icon: 'account-outline'},
+];
+
+const EMPTY_MESSAGES = {
+  open: 'Requests that still need someone appear here.',
+  offered: 'Requests that wait for one person’s answer appear here.',
+  assigned: 'Requests appear here once everyone has been found.',
+  completed: 'Requests appear here once their hours are approved.',
+  unfilled: 'Requests that ended before anyone was found appear here.',
+  cancelled: 'Requests that were cancelled in full appear here.',
+};
+
+/**
+ * The body of the Requests tab.
+ *
+ * Props: filter (`{status, mine}`), onFilterChange(changes), action (the button of an empty list).
+ */
+const RequestList = ({filter, onFilterChange, action}) => {
+  const navigation = useNavigation();
+  const isClient = useUser().role === 'client';
+  const isWide = useIsWide();
+  const query = useRequests(filter);
+  // Keeps the counts on the chips while another status loads.
+  const defaultQuery = useRequests({
+    ...DEFAULT_REQUEST_FILTER,
+    mine: filter.mine,
+  });
+  const counts = (query.data ?? defaultQuery.data)?.counts;
+  const statuses = REQUEST_STATUSES.filter(
+    status =>
+      status !== 'unfilled' || status === filter.status || counts?.unfilled,
+  );
+
+  const header = (
+    <>
+      <AccountNotice />
+      {isClient ? <UpcomingVisits /> : <InstitutionChecklist />}
+      <Column gap="md" style={isWide && !isClient && styles.wideFilters}>
+        {!isClient && (
+          <SegmentedControl
+            label="Whose requests"
+            role="radio"
+            options={OWNER_OPTIONS}
+            value={filter.mine}
+            style={isWide && styles.wideOwnerControl}
+            onChange={mine => onFilterChange({mine})}
+          />
+        )}
+        <ChipRow
+          role="tablist"
+          aria-label="Status"
+          isFlexible={isWide && !isClient}>
+          {statuses.map(status => (
+            <Chip
+              key={status}
+              role="tab"
+              label={capitalizeText(status)}
+              count={counts?.[status]}
+              isSelected={status === filter.status}
+              onPress={() => onFilterChange({status})}
+            />
+          ))}
+        </ChipRow>
+      </Column>
+    </>
+  );
+
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      wideColumnCount={2}
+      renderItem={request => (
+        <RequestCard
+          request={request}
+          onPress={() => navigation.navigate('RequestDetail', {id: request.id})}
+        />
+      )}
+      empty={{
+        icon: 'clipboard-text-outline',
+        title: `No ${filter.status} requests`,
+        message: EMPTY_MESSAGES[filter.status],
+        action: action && {
+          label: isClient ? 'Ask for care' : 'Request a service',
+          variant: 'secondary',
+          onPress: action.onPress,
+        },
+      }}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  wideFilters: {flexDirection: 'row-reverse', alignItems: 'flex-start'},
+  wideOwnerControl: {width: 200},
+});
+
+export default RequestList;
