@@ -16,8 +16,8 @@ import {
 } from './fields.js';
 
 const MAX_BATCH_SIZE = 200;
-// A bullet that a word processor or mail puts before a list item.
-const BULLET_PATTERN = /^\s*(?:[•◦▪·\uf0b7]|[-–*]\s)/;
+// The indentation and bullets that a word processor or mail puts before a list item.
+const BULLET_PATTERN = /^(?:[\s•◦▪·\uf0b7]|[-–*](?=\s|$))+/;
 
 const unitSchema = z.object({
   name: requireText(printableSchema, 'Enter a name.'),
@@ -53,23 +53,23 @@ export const UNIT_CHANGE_SCHEMAS = {
   department: departmentSchema.extend({archived: z.boolean()}).partial(),
 };
 
+function parseNameLine(line, index) {
+  const text = line.replace(BULLET_PATTERN, '');
+  const {data: name, error} = text ? printableSchema.safeParse(text) : {};
+  if (error) {
+    throw new RuleError(`Line ${index + 1}: ${error.issues[0].message}`);
+  }
+  return name;
+}
+
 /** Returns the distinct names in `text`, one per line, without blank lines and bullets. Throws a RuleError that names an invalid line. */
 export function parseNameLines(text) {
-  const names = text
-    .split(/\r\n|[\n\r\v\u2028\u2029]/)
-    .flatMap((line, index) => {
-      if (!line.trim()) {
-        return [];
-      }
-      const {data: name, error} = printableSchema.safeParse(
-        line.replace(BULLET_PATTERN, ''),
-      );
-      if (error) {
-        throw new RuleError(`Line ${index + 1}: ${error.issues[0].message}`);
-      }
-      return name || [];
-    });
-  const distinctNames = removeRepeatedNames(names);
+  const distinctNames = removeRepeatedNames(
+    text
+      .split(/\r\n|[\n\r\v\u2028\u2029]/)
+      .map(parseNameLine)
+      .filter(Boolean),
+  );
   if (distinctNames.length === 0) {
     throw new RuleError('Enter at least one name.');
   }

@@ -10,13 +10,32 @@ import {
   requireFound,
 } from '../../core/errors.js';
 import {recordEvent} from '../../core/events.js';
-import {executeStatement} from '../../database/statements.js';
+import {executeStatement, selectValue} from '../../database/statements.js';
 import {insertInvitation} from '../accounts/invitations.js';
 import {findAgencyUser} from '../accounts/users.js';
 import {getAgency} from '../agency/queries.js';
 import {buildAppUrl, queueMail} from '../notifications/queueMail.js';
 import {resolveScopes} from '../organisation/plannerScopes.js';
 import {getUnitInScope} from '../organisation/queries.js';
+
+const MAX_UNVERIFIED_MAIL_COUNT = 25;
+
+/** Anyone can register an institution, so an unverified one must not be able to send unlimited mail. */
+function assertMailAllowed(context) {
+  const isLimitReached =
+    context.actor.institutionStatus === 'pending' &&
+    selectValue(
+      context,
+      `SELECT count(*) FROM events
+       WHERE recipient_id = @actorInstitutionId AND type = 'account.invite'`,
+    ) >= MAX_UNVERIFIED_MAIL_COUNT;
+  if (isLimitReached) {
+    throw new RuleError(
+      `Until the agency has verified your institution, only your first ${MAX_UNVERIFIED_MAIL_COUNT} invitations are mailed. Leave this empty and share the code yourself.`,
+      {field: 'email'},
+    );
+  }
+}
 
 /** Returns the provider or client `contactId`; undefined for any other id. */
 function findPersonContact(context, contactId) {
@@ -93,6 +112,9 @@ function prepareInvitation(context, input) {
 export function createInvitation(context, input) {
   const {agencyId, timeZone} = context.actor;
   const {role, email = null} = input;
+  if (email) {
+    assertMailAllowed(context);
+  }
   const {organisationName = getAgency(context).name, ...grant} =
     prepareInvitation(context, input);
   const {id, code, expiresAt} = insertInvitation(context, {
