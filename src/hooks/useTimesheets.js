@@ -11,6 +11,8 @@ import {createListOptions, useApiQuery, useListQuery} from './useApiQuery';
 
 const TOPICS = ['timesheets', 'services', 'invoices', 'crm'];
 
+export const APPROVAL_FILTER = {status: 'submitted'};
+
 export const createTimesheetListOptions = filter =>
   createListOptions(['timesheets', 'list'], listTimesheets, filter);
 

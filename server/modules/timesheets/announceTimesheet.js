@@ -1,6 +1,9 @@
 import {queueSignal} from '../../core/context.js';
 import {listUserIdsInScope, pickScopeIds} from '../../core/scope.js';
-import {notifyAboutService} from '../services/transitionService.js';
+import {
+  listRequesterIds,
+  notifyAboutService,
+} from '../services/transitionService.js';
 
 /** Signals everyone who sees the timesheet of `service`. */
 export function signalTimesheetChange(context, service, otherTopics = []) {
@@ -18,15 +21,11 @@ export function notifyProvider(context, service, notification) {
   });
 }
 
-/** Notifies the unit's planners or the client, and the requester; the admins replace a requester who has lost scope. */
+/** Notifies the requesting side, and the planners of the unit, who approve the hours of an allocated service. */
 export function notifyApprovers(context, service, title) {
-  const {requesterId, requesterRole} = service;
-  const listUserIds = (...roles) => listUserIdsInScope(context, service, roles);
   const userIds = [
-    ...listUserIds('planner', 'client'),
-    ...(listUserIds(requesterRole).includes(requesterId)
-      ? [requesterId]
-      : listUserIds('institution_admin')),
+    ...listRequesterIds(context, service),
+    ...listUserIdsInScope(context, service, ['planner']),
   ];
   notifyAboutService(context, userIds, service, {
     category: 'hours',

@@ -1,1 +1,11 @@
-export default [];
+import HoursScreen from './HoursScreen';
+
+export default [
+  {
+    name: 'Hours',
+    path: 'services/:serviceId/hours',
+    title: 'Hours',
+    component: HoursScreen,
+    roles: ['provider', 'agency'],
+  },
+];

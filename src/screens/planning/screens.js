@@ -1,1 +1,11 @@
-export default [];
+import PlanningScreen from './PlanningScreen';
+
+export default [
+  {
+    name: 'Planning',
+    path: 'planning',
+    title: 'Planning',
+    component: PlanningScreen,
+    isTab: true,
+  },
+];

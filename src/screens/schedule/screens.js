@@ -1,1 +1,11 @@
-export default [];
+import ScheduleScreen from './ScheduleScreen';
+
+export default [
+  {
+    name: 'Schedule',
+    path: 'schedule',
+    title: 'Schedule',
+    component: ScheduleScreen,
+    isTab: true,
+  },
+];

@@ -1,0 +1,79 @@
+import {useState} from 'react';
+import EmptyState from '~components/Common/EmptyState';
+import Content from '~components/Layout/Content';
+import {getReadableData} from '~components/Layout/QueryView';
+import Screen from '~components/Layout/Screen';
+import Skeleton from '~components/Common/Skeleton';
+import {useNow} from '~context/SessionContext';
+import {useGoBack} from '~hooks/useAppNavigation';
+import {useService} from '~hooks/useServices';
+import {useTimesheet} from '~hooks/useTimesheets';
+import HoursForm from './components/HoursForm';
+
+/** Returns the EmptyState props that say why `service` takes no hours, or null if it does. */
+function findRefusal({status, timesheet, startsAt}, now) {
+  if (timesheet && timesheet.status !== 'rejected') {
+    return {
+      icon: 'clock-check-outline',
+      title: `${timesheet.hours} hours ${timesheet.status}`,
+      message: 'The hours of this service have already been submitted.',
+    };
+  }
+  if (status !== 'assigned') {
+    return {
+      icon: 'calendar-remove-outline',
+      title: `This service is ${status}`,
+      message: 'Hours can only be submitted for an assigned service.',
+    };
+  }
+  if (now < Date.parse(startsAt)) {
+    return {
+      icon: 'clock-outline',
+      title: 'This service has not started yet',
+      message: 'You can submit hours once it has.',
+    };
+  }
+  return null;
+}
+
+/** Submits or corrects the hours of a service. Params: serviceId. */
+const HoursScreen = ({route}) => {
+  const now = useNow();
+  const goBack = useGoBack();
+  const serviceQuery = useService(route.params.serviceId);
+  const service = getReadableData(serviceQuery);
+  const rejectedId =
+    service?.timesheet?.status === 'rejected' && service.timesheet.id;
+  const rejectedQuery = useTimesheet(rejectedId);
+  const refusal = service && findRefusal(service, now);
+  const isLoaded =
+    service &&
+    (!rejectedId || (rejectedQuery.data && !rejectedQuery.isFetching));
+
+  // The form keeps the data that it opened with, so that a refetch cannot discard typed values.
+  const [formProps, setFormProps] = useState(null);
+  if (!formProps && isLoaded && !refusal) {
+    setFormProps({service, rejectedTimesheet: rejectedQuery.data});
+  }
+
+  return formProps ? (
+    <HoursForm {...formProps} onSaved={goBack} />
+  ) : (
+    <Screen title="Hours">
+      <Content query={rejectedId ? rejectedQuery : serviceQuery}>
+        {() =>
+          refusal ? (
+            <EmptyState
+              {...refusal}
+              action={{label: 'Go back', variant: 'secondary', onPress: goBack}}
+            />
+          ) : (
+            <Skeleton />
+          )
+        }
+      </Content>
+    </Screen>
+  );
+};
+
+export default HoursScreen;

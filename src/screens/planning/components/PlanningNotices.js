@@ -1,0 +1,92 @@
+import {StyleSheet} from 'react-native';
+import Icon from '~components/Common/Icon';
+import Text from '~components/Common/Text';
+import Touchable from '~components/Common/Touchable';
+import {useToday} from '~context/SessionContext';
+import {formatCount} from '~domain/text';
+import {radii, spacing, tones, TOUCH_TARGET} from '~theme';
+import {formatCalendarDate} from '~utils/format';
+
+const NoticeButton = ({tone, icon, message, onPress}) => {
+  const {text, background} = tones[tone];
+  return (
+    <Touchable
+      aria-label={message}
+      style={[styles.notice, {backgroundColor: background}]}
+      onPress={onPress}>
+      <Icon name={icon} color={text} />
+      <Text variant="control" color={text} isFlexible>
+        {message}
+      </Text>
+      <Icon name="chevron-right" color={text} />
+    </Touchable>
+  );
+};
+
+/**
+ * Leads to services that need a location, and to services outside the visible
+ * dates: those of a request that the user just sent, or else the next ones.
+ *
+ * Props: calendar (its response), hasNextDate (offer the next services), and selection, unitId and actions of usePlanningState.
+ */
+const PlanningNotices = ({
+  calendar,
+  hasNextDate,
+  selection,
+  unitId,
+  actions,
+}) => {
+  const today = useToday();
+  const {unallocated, recentRequestDate, nextDate} = calendar;
+  const {from, to} = selection.period;
+  const isRequestHidden =
+    recentRequestDate && (recentRequestDate < from || recentRequestDate > to);
+  const targetDate = isRequestHidden
+    ? recentRequestDate
+    : hasNextDate && nextDate;
+  const showTargetDate = () => {
+    selection.setDate(targetDate);
+    if (isRequestHidden) {
+      actions.truncatePath(0);
+    }
+  };
+  return (
+    <>
+      {unallocated.serviceCount > 0 && (
+        <NoticeButton
+          tone="danger"
+          icon="map-marker-alert-outline"
+          message={`${formatCount(unallocated.serviceCount, 'service needs', 'services need')} a location within 24 hours`}
+          onPress={() =>
+            actions.showServices('Choose a location', {
+              unitId,
+              alert: 'unallocated',
+            })
+          }
+        />
+      )}
+      {targetDate && (
+        <NoticeButton
+          tone="info"
+          icon="calendar-arrow-right"
+          message={`${isRequestHidden ? 'Your new request starts' : 'The next service is'} on ${formatCalendarDate(targetDate, today)}`}
+          onPress={showTargetDate}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+  },
+});
+
+export default PlanningNotices;
