@@ -7,10 +7,12 @@ import {
 } from '../../../dev/builders.js';
 import {assertError} from '../../support/assertions.js';
 import {startFixture} from '../../support/fixture.js';
-
-function sendClaim(provider, {id, version}) {
-  return provider.send('POST', `/services/${id}/claim`, {version});
-}
+import {
+  applyAction,
+  listNotifiedIds,
+  listSortedIds,
+  sendAction,
+} from '../../support/serviceActions.js';
 
 test('claimService has one winner among simultaneous claims', async t => {
   const {admin, coordinator, departmentA, provider} = await startFixture(t);
@@ -20,8 +22,8 @@ test('claimService has one winner among simultaneous claims', async t => {
   });
 
   const responses = await Promise.all([
-    sendClaim(provider, service),
-    sendClaim(otherProvider, service),
+    sendAction(provider, 'claim', service),
+    sendAction(otherProvider, 'claim', service),
   ]);
 
   responses.sort((first, second) => first.status - second.status);
@@ -50,9 +52,110 @@ for (const [assigned, claimed, expectedCode] of [
     await claimService(provider, first);
 
     assertError(
-      await sendClaim(provider, second),
+      await sendAction(provider, 'claim', second),
       expectedCode ? 422 : 200,
       expectedCode,
     );
   });
 }
+
+test('claimService returns 200 and changes nothing when it is retried', async t => {
+  const fixture = await startFixture(t);
+  const {admin, departmentA, provider} = fixture;
+  const [service] = await requestServices(admin, departmentA, DAY);
+
+  const claimed = await claimService(provider, service);
+
+  assert.deepEqual(await claimService(provider, service), claimed);
+  assert.deepEqual(listNotifiedIds(fixture, /is coming/), [admin.id]);
+});
+
+test('claimService checks version, then end, then qualification, then overlap', async t => {
+  const {admin, departmentA, provider, setClock} = await startFixture(t);
+  await claimService(
+    provider,
+    (await requestServices(admin, departmentA, DAY))[0],
+  );
+  const [service] = await requestServices(admin, departmentA, {
+    ...DAY,
+    qualification: 'Specialist nurse',
+    rate: '55',
+  });
+
+  assertError(
+    await sendAction(provider, 'claim', service),
+    422,
+    'qualification_missing',
+  );
+  await setClock(service.endsAt);
+  assertError(
+    await sendAction(provider, 'claim', service),
+    422,
+    'service_ended',
+  );
+  assertError(
+    await sendAction(provider, 'claim', {...service, version: 7}),
+    409,
+    'service_taken',
+  );
+});
+
+test('pending and blocked providers get 403 before any id is resolved', async t => {
+  const {coordinator, provider} = await startFixture(t);
+  const pendingProvider = await createProvider(coordinator, {
+    isApproved: false,
+  });
+  await coordinator.post(`/crm/contacts/${provider.id}/block`);
+
+  for (const [account, expectedCode] of [
+    [pendingProvider, 'account_pending'],
+    [provider, 'account_blocked'],
+  ]) {
+    assertError(
+      await account.send('GET', '/services?unitId=unknown'),
+      403,
+      expectedCode,
+    );
+    for (const action of ['claim', 'accept', 'decline', 'withdraw']) {
+      assertError(
+        await sendAction(account, action, {id: 'unknown', version: 1}),
+        403,
+        expectedCode,
+      );
+    }
+  }
+  assert.deepEqual((await provider.get('/schedule')).items, []);
+});
+
+test('a claim notifies the admins when the requester has lost the scope', async t => {
+  const fixture = await startFixture(t);
+  const {admin, departmentA, planner, provider} = fixture;
+  const [service] = await requestServices(planner, departmentA, DAY);
+  await admin.put(`/planners/${planner.id}/scopes`, {scopes: []});
+
+  await claimService(provider, service);
+
+  assert.deepEqual(listNotifiedIds(fixture, /is coming/), [admin.id]);
+});
+
+test('a coordinator accepts an offer for the provider, who is notified', async t => {
+  const fixture = await startFixture(t);
+  const {client, coordinator, provider} = fixture;
+  const [service] = await requestServices(client, null, {
+    ...DAY,
+    preferredProviderId: provider.id,
+  });
+
+  const accepted = await applyAction(coordinator, 'accept', service);
+
+  const [event] = (await client.get(`/services/${service.id}/history`)).items;
+  assert.equal(accepted.providerId, provider.id);
+  assert.deepEqual(
+    [event.type, event.actorId, event.providerId],
+    ['service.accept', coordinator.id, provider.id],
+  );
+  assert.deepEqual(
+    listNotifiedIds(fixture, /is coming|accepted a service for you/),
+    listSortedIds(client, provider),
+  );
+});
