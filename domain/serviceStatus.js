@@ -20,6 +20,19 @@ export function isTransitionAllowed(service, action) {
   return SERVICE_TRANSITIONS[action].from.includes(service.status);
 }
 
+export function isUnfilled({status}) {
+  return status === 'open' || status === 'offered';
+}
+
+/** Tells whether a service, in its API form, has started and has no submitted or approved hours. */
+export function canSubmitHours({status, startsAt, timesheet}, now) {
+  return (
+    status === 'assigned' &&
+    Date.parse(startsAt) <= now &&
+    timesheet?.status !== 'submitted'
+  );
+}
+
 /** Only institution- and location-level services have units inside the requested one. */
 export function isAllocatable(service) {
   return (

@@ -44,12 +44,20 @@ const EVENT_TYPES = {
     'warning',
   ],
   'timesheet.reject': ['clock-remove-outline', 'Hours rejected', 'danger'],
-  'timesheet.correct': ['clock-edit-outline', 'Hours corrected'],
-  'invoice.issue': ['file-document-outline', '{invoice} issued', 'info'],
-  'invoice.credit': ['file-undo-outline', '{invoice} credited'],
-  'invoice.reissue': ['file-replace-outline', '{invoice} reissued', 'info'],
-  'invoice.pay': ['cash-check', '{invoice} marked as paid', 'success'],
-  'invoice.unpay': ['cash-remove', '{invoice} marked as unpaid', 'warning'],
+  'timesheet.correct': ['clock-edit-outline', 'Corrected to {hours}'],
+  'invoice.issue': ['file-document-outline', 'Invoice {number} issued', 'info'],
+  'invoice.credit': ['file-undo-outline', 'Credit invoice {number} issued'],
+  'invoice.reissue': [
+    'file-replace-outline',
+    'Invoice reissued as {number}',
+    'info',
+  ],
+  'invoice.pay': ['cash-check', 'Invoice {number} marked as paid', 'success'],
+  'invoice.unpay': [
+    'cash-remove',
+    'Invoice {number} marked as unpaid',
+    'warning',
+  ],
   'account.register': ['account-plus-outline', 'Registered'],
   'account.create': ['account-plus-outline', 'Contact added'],
   'account.update': ['account-edit-outline', 'Details changed'],
@@ -73,7 +81,7 @@ function getLabelValues(event) {
     services: formatCount(serviceCount, 'service'),
     unit: event.unitName,
     hours: hours ? `${hours} hours` : 'Hours',
-    invoice: `Invoice ${event.invoiceNumber}`,
+    number: event.invoiceNumber,
   };
 }
 
