@@ -1,25 +1,5 @@
-/** Operations on flat lists of units, which `parentId` links into trees. */
+/** Names, search and planner scopes on an institution's tree of units. */
 import {normalizeSearchText} from './text.js';
-
-// Numeric, so that "Ward 2" precedes "Ward 10".
-const NAME_COLLATOR = new Intl.Collator('en', {numeric: true});
-
-/** Maps each `parentId` (null for institutions) to its units, sorted by name. */
-export function groupUnitsByParent(units) {
-  const groups = new Map();
-  for (const unit of units) {
-    if (!groups.has(unit.parentId)) {
-      groups.set(unit.parentId, []);
-    }
-    groups.get(unit.parentId).push(unit);
-  }
-  for (const group of groups.values()) {
-    group.sort((first, second) =>
-      NAME_COLLATOR.compare(first.name, second.name),
-    );
-  }
-  return groups;
-}
 
 /** Returns "Lindenhof › Dementia care" for a department, and the name of any other unit. */
 export function formatUnitName({level, name, locationName}) {

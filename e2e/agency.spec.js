@@ -116,8 +116,9 @@ test('a coordinator renews and shares the registration code, and revokes an invi
     (await fixture.coordinator.get('/agency')).registrationCode;
   const previousCode = await readCode();
   await openApp(page, fixture, fixture.coordinator, '/agency?view=team');
-  await expect(findText(page, 'Sanne Jansen (you)')).toBeVisible();
-  await expect(findButton(page, 'Remove Sanne Jansen')).toHaveCount(0);
+  await findText(page, 'Sanne Jansen (you)').click();
+  await expect(findButton(page, 'Leave the team')).toBeDisabled();
+  await findButton(page, 'Close').click();
 
   await findButton(page, 'Invite a coordinator').click();
   await findButton(page, 'Create invitation').click();

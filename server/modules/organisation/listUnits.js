@@ -1,16 +1,29 @@
-import {groupUnitsByParent} from '../../../domain/unitTree.js';
 import {buildScopePredicate} from '../../core/scope.js';
-import {selectRows} from '../../database/statements.js';
+import {selectValue} from '../../database/statements.js';
+import {groupUnitsByParent} from './groupUnitsByParent.js';
 import {getUnitInScope} from './queries.js';
 
+/** Reads the rows as one JSON value, which takes half the time for the thousands of units of a large agency. */
 function selectUnitRows(context, institutionId) {
-  return selectRows(
+  const json = selectValue(
     context,
-    `SELECT id, level, name, parent_id, address, city, is_archived,
-       ${buildScopePredicate(context.actor, 'unit')} AS is_in_scope
+    `SELECT json_group_array(json_array(id, level, name, parent_id, address, city,
+       is_archived, ${buildScopePredicate(context.actor, 'unit')}))
      FROM units unit
      WHERE ${institutionId ? 'institution_id = @institutionId' : 'agency_id = @actorAgencyId'}`,
     {institutionId},
+  );
+  return JSON.parse(json).map(
+    ([id, level, name, parentId, address, city, isArchived, isInScope]) => ({
+      id,
+      level,
+      name,
+      parentId,
+      address,
+      city,
+      isArchived,
+      isInScope,
+    }),
   );
 }
 
@@ -28,7 +41,7 @@ function presentListItem(row, parent) {
     locationName: isLocation ? name : (parent?.name ?? null),
     address: isLocation ? row.address : undefined,
     city: isLocation ? row.city : undefined,
-    archived: row.isArchived || Boolean(parent?.archived),
+    archived: Boolean(row.isArchived || parent?.archived),
   };
 }
 

@@ -1,6 +1,6 @@
 import {formatHundredths} from '../../../domain/money.js';
-import {groupUnitsByParent} from '../../../domain/unitTree.js';
 import {selectRow, selectRows, selectValue} from '../../database/statements.js';
+import {groupUnitsByParent} from './groupUnitsByParent.js';
 import {presentUnit} from './presentUnit.js';
 import {getUnitInScope, UNIT_SELECT} from './queries.js';
 

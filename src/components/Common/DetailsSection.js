@@ -1,8 +1,9 @@
-import Button from '~components/Common/Button';
-import Card from '~components/Common/Card';
-import Column from '~components/Common/Column';
-import Section from '~components/Common/Section';
-import Text from '~components/Common/Text';
+import {StyleSheet} from 'react-native';
+import Button from './Button';
+import Card from './Card';
+import Column from './Column';
+import Section from './Section';
+import Text from './Text';
 
 /**
  * Labelled values in a card, with an Edit button beside the heading.
@@ -22,9 +23,9 @@ const DetailsSection = ({title, values, onEdit}) => (
         onPress={onEdit}
       />
     }>
-    <Card>
+    <Card contentStyle={styles.values}>
       {Object.entries(values).map(([label, text]) => (
-        <Column key={label}>
+        <Column key={label} style={styles.value}>
           <Text variant="meta">{label}</Text>
           {text ? (
             <Text variant="bodyMedium">{text}</Text>
@@ -36,5 +37,11 @@ const DetailsSection = ({title, values, onEdit}) => (
     </Card>
   </Section>
 );
+
+const styles = StyleSheet.create({
+  values: {flexDirection: 'row', flexWrap: 'wrap'},
+  // One column on a phone, two at the form width.
+  value: {flexGrow: 1, flexShrink: 1, flexBasis: 240},
+});
 
 export default DetailsSection;

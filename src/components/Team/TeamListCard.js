@@ -1,5 +1,5 @@
-import Button from '~components/Common/Button';
 import ListCard from '~components/Common/ListCard';
+import NextPageButton from '~components/Layout/NextPageButton';
 
 /**
  * A ListCard of the loaded pages of a list, with a button for the next page.
@@ -9,14 +9,7 @@ import ListCard from '~components/Common/ListCard';
 const TeamListCard = ({query, renderItem}) => (
   <ListCard>
     {query.data.items.map(renderItem)}
-    {query.hasNextPage && (
-      <Button
-        variant="link"
-        label="Show more"
-        isLoading={query.isFetchingNextPage}
-        onPress={() => query.fetchNextPage()}
-      />
-    )}
+    {query.hasNextPage && <NextPageButton query={query} label="Show more" />}
   </ListCard>
 );
 

@@ -14,7 +14,7 @@ const INSTITUTION_TEXTS = {
 };
 const AGENCY_TEXTS = {
   title: 'Coordinators',
-  description: 'An agency always keeps at least one.',
+  description: 'They all have the same access.',
   actionLabel: 'Invite a coordinator',
 };
 
