@@ -11,11 +11,11 @@ CREATE TABLE events (
   recipient_id TEXT,
   details_json TEXT,
   created_at INTEGER NOT NULL,
-  -- The filter of a contact's history that shows the event.
-  category TEXT AS (CASE substr(type, 1, instr(type, '.') - 1)
-    WHEN 'timesheet' THEN 'hours'
-    WHEN 'invoice' THEN 'invoices'
-    WHEN 'account' THEN 'account'
+  -- The filter of a contact's history that shows the event. service.complete is the approval of hours.
+  category TEXT AS (CASE
+    WHEN type GLOB 'timesheet.*' OR type = 'service.complete' THEN 'hours'
+    WHEN type GLOB 'invoice.*' THEN 'invoices'
+    WHEN type GLOB 'account.*' THEN 'account'
     ELSE 'services'
   END)
 ) STRICT;
@@ -62,4 +62,4 @@ CREATE TABLE contact_blocks (
 CREATE INDEX users_contact_order_index ON users (agency_id, role, status <> 'pending', search_text, id) WHERE deleted_at IS NULL;
 CREATE INDEX units_contact_order_index ON units (agency_id, level, status <> 'pending', search_text, id) WHERE level = 'institution';
 CREATE INDEX users_agency_id_email_index ON users (agency_id, email) WHERE email IS NOT NULL;
-CREATE INDEX provider_qualifications_unconfirmed_index ON provider_qualifications (provider_id) WHERE NOT is_confirmed;
+CREATE INDEX provider_qualifications_unconfirmed_index ON provider_qualifications (is_confirmed) WHERE is_confirmed = 0;

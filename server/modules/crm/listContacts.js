@@ -7,8 +7,9 @@ import {getAgency} from '../agency/queries.js';
 import {buildSearchFilter} from './buildSearchFilter.js';
 
 // A pending provider's qualifications are confirmed by the approval, so they are not a separate task.
+// The unary plus keeps SQLite on the index that gives the list its order.
 const NEEDS_CONFIRMATION = `c.status = 'active'
-  AND +c.id IN (SELECT provider_id FROM provider_qualifications WHERE NOT is_confirmed)`;
+  AND +c.id IN (SELECT provider_id FROM provider_qualifications WHERE is_confirmed = 0)`;
 
 const USER_COLUMNS = 'c.role, c.password_hash IS NOT NULL AS has_login';
 

@@ -1,5 +1,6 @@
 import {RuleError} from '../../../domain/RuleError.js';
 import {normalizeSearchText} from '../../../domain/text.js';
+import {compareQualifications} from '../accounts/profileChanges.js';
 import {replaceQualifications} from '../accounts/profiles.js';
 import {notifyContact, recordContactChange} from './contactEvents.js';
 import {getContact} from './getContact.js';
@@ -11,22 +12,6 @@ const CHANGE_LABELS = {
   added: 'Added',
   removed: 'Removed',
 };
-
-function subtractNames(names, excludedNames) {
-  return names.filter(name => !excludedNames.includes(name));
-}
-
-function compareQualifications(previous, current) {
-  const added = subtractNames(current.qualifications, previous.qualifications);
-  return {
-    confirmed: subtractNames(current.confirmedQualifications, [
-      ...previous.confirmedQualifications,
-      ...added,
-    ]),
-    added,
-    removed: subtractNames(previous.qualifications, current.qualifications),
-  };
-}
 
 /** replaceQualifications with its event and notification. Offers that need a removed qualification reopen. */
 export function saveQualifications(

@@ -6,6 +6,10 @@ import {
   selectRow,
   updateRows,
 } from '../../database/statements.js';
+import {
+  listChangedFields,
+  notifyAboutAddressChange,
+} from '../accounts/profileChanges.js';
 import {replaceQualifications, saveProfile} from '../accounts/profiles.js';
 import {insertUser} from '../accounts/users.js';
 import {insertUnit} from '../organisation/createUnit.js';
@@ -122,18 +126,6 @@ function updateInstitution(context, contact, changes) {
   applyUnitChanges(context, contact, unitChanges);
 }
 
-/** Lists the names of the text, number and boolean fields that differ, profile fields included. */
-function listChangedFields(previousContact, contact) {
-  const [previous, current] = [previousContact, contact].map(source => ({
-    ...source,
-    ...source.providerProfile,
-    ...source.clientProfile,
-  }));
-  return Object.keys(current).filter(
-    key => !(current[key] instanceof Object) && current[key] !== previous[key],
-  );
-}
-
 /** Merges `changes` into a contact by field. */
 export function updateContact(context, {id, ...changes}) {
   const previous = getContact(context, id);
@@ -147,6 +139,7 @@ export function updateContact(context, {id, ...changes}) {
   if (fields.length > 0) {
     recordContactChange(context, contact, 'update', {fields});
   }
+  notifyAboutAddressChange(context, contact, fields);
   if (fields.includes('iban')) {
     const {iban} = contact.providerProfile;
     notifyContact(context, contact, {
