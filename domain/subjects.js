@@ -7,6 +7,10 @@ const SUBJECT_PATHS = {
   approvals: 'planning?view=approvals',
   invoices: 'invoices',
   profile: 'profile',
+  billingDetails: 'profile/billing',
+  homeAddress: 'profile/address',
+  organisation: 'organisation',
+  agency: 'agency',
 };
 
 /** Returns the app path that opens a notification's subject, `{type, id}`. */

@@ -11,7 +11,7 @@ const BASE_LETTERS = {
 
 // Everything outside the Latin, Greek and Cyrillic blocks and common punctuation.
 const UNPRINTABLE_PATTERN =
-  /[^\u0020-\u007e\u00a0-\u03e1\u03f0-\u052f\u1e00-\u1fff\u2010-\u2027\u2030-\u203a€№™]/u;
+  /[^\u0020-\u007e\u00a0-\u03e1\u03f0-\u052f\u1e00-\u1fff\u2010-\u2027\u2030-\u203a€№™]|\p{Unassigned}/u;
 
 /** Lower-cases `text` and removes its accents, for comparison in searches. */
 export function normalizeSearchText(text) {

@@ -48,7 +48,15 @@ export function createViteConfig({
       outDir: outputDirectory,
       emptyOutDir: true,
       chunkSizeWarningLimit: 2000,
-      rolldownOptions: {moduleTypes: MODULE_TYPES},
+      rolldownOptions: {
+        moduleTypes: MODULE_TYPES,
+        // react-native-calendars has no sideEffects flag, so its unused components would be bundled.
+        treeshake: {
+          moduleSideEffects: [
+            {test: /react-native-calendars/, sideEffects: false},
+          ],
+        },
+      },
     },
   };
 }

@@ -2,7 +2,7 @@ import {join} from 'node:path';
 import Database from 'better-sqlite3';
 import Postgrator from 'postgrator';
 
-const MIGRATION_DIRECTORY = join(import.meta.dirname, 'migrations');
+export const MIGRATION_DIRECTORY = join(import.meta.dirname, 'migrations');
 const BUSY_TIMEOUT_MS = 5000;
 
 /** Applies all pending migrations in one transaction, so a failure leaves the previous schema. */
