@@ -1,8 +1,7 @@
-import Button from '~components/Common/Button';
+import CallButton from '~components/Common/CallButton';
 import ListRow from '~components/Common/ListRow';
 import {useUser} from '~context/SessionContext';
 import {useAgency} from '~hooks/useAgency';
-import {dialPhone} from '~utils/links';
 
 /** The user's agency with its phone number and a Call button, as a row of a ListCard. */
 const AgencyRow = () => {
@@ -10,21 +9,10 @@ const AgencyRow = () => {
   const {name = agencyName, phone} = useAgency().data ?? {};
   return (
     <ListRow
-      icon="handshake-outline"
+      icon="account-tie-outline"
       title={name}
       subtitle={phone || 'Your agency'}
-      action={
-        phone ? (
-          <Button
-            variant="secondary"
-            isCompact
-            icon="phone-outline"
-            label="Call"
-            aria-label={`Call ${name}`}
-            onPress={() => dialPhone(phone)}
-          />
-        ) : null
-      }
+      action={phone ? <CallButton phone={phone} name={name} /> : null}
     />
   );
 };

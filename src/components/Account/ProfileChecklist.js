@@ -2,11 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import Checklist from '~components/Common/Checklist';
 import {useUser} from '~context/SessionContext';
 import {listMissingBillingFields} from '~domain/billing';
+import {QUALIFICATION_ICON} from '~utils/icons';
 
 const listProviderSteps = profile => [
   {
     screen: 'Qualifications',
-    icon: 'medical-bag',
+    icon: QUALIFICATION_ICON,
     title: 'Qualifications',
     subtitle: 'They decide which services you see',
     isDone: profile.qualifications.length > 0,

@@ -1,4 +1,3 @@
-import {useWatch} from 'react-hook-form';
 import SwitchRow from '~components/Common/SwitchRow';
 import AddressFields from '~components/Form/AddressFields';
 import Field from '~components/Form/Field';
@@ -9,52 +8,46 @@ import TextField from '~components/Form/TextField';
  *
  * Props: form.
  */
-const ProviderBillingFields = ({form}) => {
-  const [isVatLiable, vatNo] = useWatch({
-    control: form.control,
-    name: ['providerProfile.vatLiable', 'providerProfile.vatNo'],
-  });
-  return (
-    <>
-      <TextField
-        form={form}
-        name="providerProfile.businessName"
-        label="Business name"
-        autoCapitalize="words"
-      />
-      <AddressFields form={form} prefix="providerProfile." />
-      <TextField
-        form={form}
-        name="providerProfile.chamberOfCommerceNo"
-        label="Chamber of commerce number"
-        type="code"
-      />
-      <Field form={form} name="providerProfile.vatLiable">
-        {({value, onChange}) => (
-          <SwitchRow
-            label="Charge VAT"
-            description="Leave this off if the care is exempt from VAT."
-            value={value}
-            onChange={onChange}
-          />
-        )}
-      </Field>
-      <TextField
-        form={form}
-        name="providerProfile.vatNo"
-        label="VAT number"
-        hint={isVatLiable || vatNo ? undefined : 'Only needed to charge VAT.'}
-        type="code"
-      />
-      <TextField
-        form={form}
-        name="providerProfile.iban"
-        label="IBAN"
-        hint="Invoices are paid into this bank account."
-        type="code"
-      />
-    </>
-  );
-};
+const ProviderBillingFields = ({form}) => (
+  <>
+    <TextField
+      form={form}
+      name="providerProfile.businessName"
+      label="Business name"
+      autoCapitalize="words"
+    />
+    <AddressFields form={form} prefix="providerProfile." />
+    <TextField
+      form={form}
+      name="providerProfile.chamberOfCommerceNo"
+      label="Chamber of commerce number"
+      type="code"
+    />
+    <Field form={form} name="providerProfile.vatLiable">
+      {({value, onChange}) => (
+        <SwitchRow
+          label="Charge VAT"
+          description="Leave this off if the care is exempt from VAT."
+          value={value}
+          onChange={onChange}
+        />
+      )}
+    </Field>
+    <TextField
+      form={form}
+      name="providerProfile.vatNo"
+      label="VAT number"
+      hint="Only needed to charge VAT."
+      type="code"
+    />
+    <TextField
+      form={form}
+      name="providerProfile.iban"
+      label="IBAN"
+      hint="Invoices are paid into this bank account."
+      type="code"
+    />
+  </>
+);
 
 export default ProviderBillingFields;

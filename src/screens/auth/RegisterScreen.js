@@ -8,7 +8,7 @@ import DiscardSheet from '~components/Form/DiscardSheet';
 import {showRefusal} from '~components/Form/RefusalNotice';
 import {useSession} from '~context/SessionContext';
 import {ROLES} from '~domain/constants';
-import {nameSchema, registrationSchema} from '~domain/schemas/accounts';
+import {registrationSchema} from '~domain/schemas/accounts';
 import {useRegister} from '~hooks/useAccount';
 import {useApiForm} from '~hooks/useApiForm';
 import {useGoBack} from '~hooks/useAppNavigation';
@@ -17,7 +17,7 @@ import EmailField from './components/EmailField';
 import RoleCard from './components/RoleCard';
 import SubmitButton from './components/SubmitButton';
 
-const schema = registrationSchema.omit({role: true}).extend({name: nameSchema});
+const schema = registrationSchema.omit({role: true});
 
 const AGENCY_CODE_HINT = 'Optional. Fill this in if an agency gave you a code.';
 const CODE_HINTS = {

@@ -1,6 +1,7 @@
 import Button from '~components/Common/Button';
 import ListCard from '~components/Common/ListCard';
 import Section from '~components/Common/Section';
+import BillingNotice from '~components/Invoice/BillingNotice';
 import ConnectionNotice from '~components/Layout/ConnectionNotice';
 import Content from '~components/Layout/Content';
 import TabScreen from '~components/Layout/TabScreen';
@@ -23,6 +24,7 @@ const ProfileScreen = () => {
         <IdentityCard />
         {hasMembership && (
           <>
+            <BillingNotice />
             <RoleSection />
             {role !== 'agency' && <AgencySection />}
           </>

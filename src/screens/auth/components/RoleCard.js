@@ -7,7 +7,7 @@ import {ROLE_LABELS} from '~domain/labels';
 const ROLE_DETAILS = {
   provider: {
     icon: 'medical-bag',
-    tone: 'accent',
+    tone: 'warning',
     description: 'I work in care as a freelancer',
   },
   institution_admin: {
@@ -26,7 +26,7 @@ const ROLE_DETAILS = {
     description: 'I need care at home',
   },
   agency: {
-    icon: 'handshake-outline',
+    icon: 'account-tie-outline',
     tone: 'neutral',
     description: 'I work for a mediation agency',
   },
