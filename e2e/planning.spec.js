@@ -3,10 +3,11 @@ import {
   createApprovedTimesheet,
   createSubmittedTimesheet,
 } from '../test/support/fixture.js';
-import {findButton, findText, openApp} from './support/actions.js';
+import {findButton, findText, openApp, openTab} from './support/actions.js';
 import {DESKTOP_VIEWPORT} from './support/browser.js';
 import {checkScreen} from './support/checkScreen.js';
 import {createLargeInstitution} from './support/planningData.js';
+import {chooseOption, findSendButton} from './support/requests.js';
 import {expect, test} from './support/test.js';
 
 const findControl = (page, name) => page.getByRole('button', {name});
@@ -59,6 +60,25 @@ async function createWeek(fixture) {
     preferredProviderId: provider.id,
   });
 }
+
+test('a department request for 3 workers appears in Planning as three open services', async ({
+  page,
+  fixture,
+}) => {
+  await fixture.setClock('2026-11-09T12:00');
+  await openApp(page, fixture, fixture.admin);
+  await findButton(page, 'New request').first().click();
+  await chooseOption(page, 'Where', 'Dementia care');
+  await findButton(page, 'More workers').click({clickCount: 2});
+  await findSendButton(page).click();
+
+  await openTab(page, 'Planning');
+
+  await expect(
+    findControl(page, /07:00–15:00 · Nurse Lindenhof › Dementia care Open/),
+  ).toHaveCount(3);
+  await expect(findButton(page, 'Tue 10 Nov, open')).toBeVisible();
+});
 
 test('an admin drills from the institution to a department and opens a service', async ({
   page,
@@ -184,7 +204,7 @@ test.describe('on a wide screen', () => {
     await findGroup(locations[2], false).click();
 
     await findButton(page, `Request for ${name}, Sat 14 Nov`).click();
-    await findButton(page, 'Send request').click();
+    await findSendButton(page).click();
     await expect
       .poll(
         async () =>

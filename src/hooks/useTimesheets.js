@@ -13,8 +13,10 @@ const TOPICS = ['timesheets', 'services', 'invoices', 'crm'];
 
 export const APPROVAL_FILTER = {status: 'submitted'};
 
-export const createTimesheetListOptions = filter =>
-  createListOptions(['timesheets', 'list'], listTimesheets, filter);
+export const createTimesheetListOptions = filter => ({
+  ...createListOptions(['timesheets', 'list'], listTimesheets, filter),
+  meta: {isEssential: filter === APPROVAL_FILTER},
+});
 
 export const useTimesheets = filter =>
   useListQuery(createTimesheetListOptions(filter));
@@ -24,6 +26,7 @@ export const useTimesheet = id =>
     queryKey: ['timesheets', 'detail', id],
     queryFn: () => getTimesheet(id),
     enabled: Boolean(id),
+    staleTime: 0,
   });
 
 export const useSubmitTimesheet = () => useApiMutation(submitTimesheet, TOPICS);

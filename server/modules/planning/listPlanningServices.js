@@ -4,8 +4,8 @@ import {presentService} from '../services/presentService.js';
 import {SERVICE_SELECT} from '../services/queries.js';
 import {
   ALERT_CONDITIONS,
+  buildOwnUnitId,
   buildServiceConditions,
-  OWN_UNIT_ID,
 } from './queries.js';
 import {getPlanningRoot} from './roots.js';
 
@@ -15,7 +15,7 @@ export function listPlanningServices(context, filter) {
   const conditions = [
     ...buildServiceConditions(context, root, filter),
     ALERT_CONDITIONS[filter.alert],
-    filter.isGeneral && `${OWN_UNIT_ID} = @rootId`,
+    filter.isGeneral && `${buildOwnUnitId('s')} = @rootId`,
     filter.start && 's.start_time = @start',
     filter.end && 's.end_time = @end',
   ];

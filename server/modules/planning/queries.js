@@ -5,9 +5,10 @@ import {joinConditions, selectRows} from '../../database/statements.js';
 import {buildDateConditions} from '../services/queries.js';
 import {buildRootPredicate, HOME_CARE_ROOT} from './roots.js';
 
-/** The one unit or client in whose row a service counts. */
-export const OWN_UNIT_ID =
-  'coalesce(s.department_id, s.location_id, s.institution_id, s.client_id)';
+/** Returns the SQL expression for the one unit or client in whose row the service or timesheet `alias` counts. */
+export function buildOwnUnitId(alias) {
+  return `coalesce(${alias}.department_id, ${alias}.location_id, ${alias}.institution_id, ${alias}.client_id)`;
+}
 
 const IMMINENT_CONDITION = `s.ends_at > @now
   AND s.starts_at > @now - ${LIMITS.serviceHours * HOUR_MS} AND s.starts_at <= @now + ${DAY_MS}`;
@@ -46,10 +47,15 @@ export function selectUnderRoot(context, root, period, query) {
   );
 }
 
+// In primary key order where possible, so that grouping needs no sort.
+const AGENCY_GROUPINGS = {
+  unit: 'unit_id, status',
+  date: 'date, status',
+  block: 'unit_id, status, date',
+};
+
 function selectAgencyCounts(context, period, grouping) {
-  const columns = {unit: 'unit_id', date: 'date', block: 'unit_id, date'}[
-    grouping
-  ];
+  const columns = AGENCY_GROUPINGS[grouping];
   // The two IN lists turn the primary key into one date range per unit and status.
   const conditions = [
     'agency_id = @actorAgencyId AND service_count > 0',
@@ -61,17 +67,17 @@ function selectAgencyCounts(context, period, grouping) {
   ];
   return selectRows(
     context,
-    `SELECT ${columns}, status, sum(service_count) AS service_count, sum(planned_cost_cents) AS cost_cents
-     FROM daily_service_totals WHERE ${joinConditions(conditions)} GROUP BY ${columns}, status`,
+    `SELECT ${columns}, sum(service_count) AS service_count, sum(planned_cost_cents) AS cost_cents
+     FROM daily_service_totals WHERE ${joinConditions(conditions)} GROUP BY ${columns}`,
     period,
   );
 }
 
 const SERVICE_GROUPINGS = {
-  unit: {columns: `${OWN_UNIT_ID} AS unit_id`, keys: 'unit_id'},
+  unit: {columns: `${buildOwnUnitId('s')} AS unit_id`, keys: 'unit_id'},
   date: {columns: 's.date', keys: 's.date'},
   block: {
-    columns: `${OWN_UNIT_ID} AS unit_id, s.date, s.start_time AS start, s.end_time AS "end", min(s.id) AS service_id`,
+    columns: `${buildOwnUnitId('s')} AS unit_id, s.date, s.start_time AS start, s.end_time AS "end", min(s.id) AS service_id`,
     keys: 'unit_id, s.date, s.start_time, s.end_time',
   },
 };
@@ -117,12 +123,17 @@ export function selectUnallocatedCounts(context, root, {from, to}) {
 export function selectSubmittedHours(context, root, period) {
   const unitId =
     root.level === 'agency'
-      ? `coalesce(s.institution_id, '${HOME_CARE_ROOT.id}')`
-      : OWN_UNIT_ID;
-  return selectUnderRoot(context, root, period, {
-    select: `SELECT ${unitId} AS unit_id, count(*) AS timesheet_count, sum(t.hours_hundredths) AS hours_hundredths
-      FROM timesheets t CROSS JOIN services s ON s.id = t.service_id`,
-    condition: `t.status = 'submitted' AND ${buildRootPredicate(context, root, 't')}`,
-    suffix: 'GROUP BY unit_id',
-  });
+      ? `coalesce(t.institution_id, '${HOME_CARE_ROOT.id}')`
+      : buildOwnUnitId('t');
+  const conditions = [
+    `t.status = 'submitted' AND ${buildRootPredicate(context, root, 't')}`,
+    ...buildDateConditions(period),
+  ];
+  return selectRows(
+    context,
+    `SELECT ${unitId} AS unit_id, count(*) AS timesheet_count, sum(t.hours_hundredths) AS hours_hundredths
+     FROM timesheets t ${period.from || period.to ? 'CROSS JOIN services s ON s.id = t.service_id' : ''}
+     WHERE ${joinConditions(conditions)} GROUP BY unit_id`,
+    {...period, ...pickScopeIds(root)},
+  );
 }

@@ -1,4 +1,5 @@
 import {addDays} from '../../../domain/dates.js';
+import {groupBy} from '../../../domain/groupBy.js';
 import {MINUTE_MS} from '../../../domain/time.js';
 import {buildScopePredicate} from '../../core/scope.js';
 import {selectValue} from '../../database/statements.js';
@@ -10,7 +11,7 @@ import {
   selectUnderRoot,
 } from './queries.js';
 import {getPlanningRoot} from './roots.js';
-import {calculateTotals, groupRows, listStatuses} from './totals.js';
+import {calculateTotals, countServices} from './totals.js';
 
 const RECENT_REQUEST_MS = 15 * MINUTE_MS;
 
@@ -71,7 +72,7 @@ function findRecentRequestDate(context) {
  */
 export function readPlanningCalendar(context, {unitId, ...period}) {
   const root = getPlanningRoot(context, unitId);
-  const countsByDate = groupRows(
+  const countsByDate = groupBy(
     selectServiceCounts(context, root, period, 'date'),
     row => row.date,
   );
@@ -80,7 +81,10 @@ export function readPlanningCalendar(context, {unitId, ...period}) {
   );
   return {
     statusesByDate: Object.fromEntries(
-      [...countsByDate].map(([date, counts]) => [date, listStatuses(counts)]),
+      [...countsByDate].map(([date, counts]) => [
+        date,
+        countServices(counts).statuses,
+      ]),
     ),
     unfilled: readAlert(context, root, ALERT_CONDITIONS.unfilled),
     unallocated: readAlert(context, root, ALERT_CONDITIONS.unallocated),

@@ -1,10 +1,12 @@
+import {groupBy} from '../../../domain/groupBy.js';
+import {groupUnitsByParent} from '../organisation/groupUnitsByParent.js';
 import {
   selectServiceCounts,
   selectSubmittedHours,
   selectUnallocatedCounts,
 } from './queries.js';
-import {getPlanningRoot, listRootUnits} from './roots.js';
-import {calculateTotals, groupRows, sumColumn} from './totals.js';
+import {getPlanningRoot, HOME_CARE_ROOT, listRootUnits} from './roots.js';
+import {calculateTotals, countServices} from './totals.js';
 
 /**
  * Returns the root as a tree of `{unit, counts, children}`. The services of a unit itself
@@ -17,25 +19,30 @@ function buildTree(context, {unitId, ...period}, grouping) {
     ...selectUnallocatedCounts(context, root, period),
     ...selectSubmittedHours(context, root, period),
   ];
-  const countsByUnitId = groupRows(counts, row => row.unitId);
+  const countsByUnitId = groupBy(counts, row => row.unitId);
   const units = listRootUnits(context, root, [...countsByUnitId.keys()]);
   const unitIds = new Set(units.map(unit => unit.id));
   // A department whose location is outside a planner's scope is a child of the root.
-  const unitsByParentId = groupRows(
-    units.filter(unit => unit.id !== root.id),
-    unit => (unitIds.has(unit.parentId) ? unit.parentId : root.id),
+  const unitsByParentId = groupUnitsByParent(
+    units
+      .filter(unit => unit.id !== root.id)
+      .map(unit =>
+        unitIds.has(unit.parentId) ? unit : {...unit, parentId: root.id},
+      ),
   );
 
+  const buildLeaf = (unit, isGeneral) => ({
+    unit,
+    isGeneral,
+    counts: countsByUnitId.get(unit.id) ?? [],
+  });
+
   function buildNode(unit) {
-    const general = {
-      unit,
-      isGeneral: true,
-      counts: countsByUnitId.get(unit.id) ?? [],
-    };
     const children = [
-      ...(unitIds.has(unit.id) ? [general] : []),
+      unit.level === 'agency' && buildLeaf(HOME_CARE_ROOT, false),
+      unitIds.has(unit.id) && buildLeaf(unit, true),
       ...(unitsByParentId.get(unit.id) ?? []).map(buildNode),
-    ];
+    ].filter(Boolean);
     return {unit, children, counts: children.flatMap(child => child.counts)};
   }
 
@@ -57,21 +64,20 @@ function presentRow({unit, counts, isGeneral = false}, parent) {
 
 function presentBlock(counts) {
   const [{date, start, end, serviceId}] = counts;
-  const {status, requestedCount, filledCount, unallocatedCount} =
-    calculateTotals(counts);
+  const {countByStatus, requestedCount, filledCount, statuses} =
+    countServices(counts);
   return {
     date,
     start,
     end,
-    status,
-    statusCount: sumColumn(
-      counts.filter(row => row.status === status),
-      'serviceCount',
-    ),
+    status: statuses[0],
+    statusCount: countByStatus[statuses[0]],
     requestedCount,
     filledCount,
-    ...(unallocatedCount > 0 && {needsLocation: true}),
-    ...(sumColumn(counts, 'serviceCount') === 1 && {serviceId}),
+    // JSON omits undefined, which keeps the usual block small.
+    needsLocation: counts.some(row => row.unallocatedCount) || undefined,
+    serviceId:
+      requestedCount + countByStatus.cancelled === 1 ? serviceId : undefined,
   };
 }
 
@@ -83,9 +89,9 @@ function presentGridRow(node, parent) {
       rows: node.children.map(child => presentGridRow(child, node)),
     };
   }
-  const countsByBlock = groupRows(
+  const countsByBlock = groupBy(
     node.counts.filter(count => count.date),
-    ({date, start, end}) => `${date} ${start} ${end}`,
+    ({date, start = '', end = ''}) => date + start + end,
   );
   return {...row, blocks: [...countsByBlock.values()].map(presentBlock)};
 }

@@ -25,8 +25,7 @@ function listHomes(context, clientIds) {
   return selectRows(
     context,
     `SELECT u.id, u.id AS client_id, u.agency_id, 'home' AS level, iif(u.name = '', @defaultName, u.name) AS name
-     FROM users u WHERE u.id IN (SELECT value FROM json_each(@clientIds)) AND u.role = 'client'
-     ORDER BY u.search_text`,
+     FROM users u WHERE u.id IN (SELECT value FROM json_each(@clientIds)) AND u.role = 'client'`,
     {clientIds: JSON.stringify(clientIds), defaultName: PRIVATE_CLIENT_LABEL},
   );
 }
@@ -81,14 +80,12 @@ export function listRootUnits(context, root, activeUnitIds) {
     return listHomes(context, activeUnitIds);
   }
   const isAgency = root.level === 'agency';
-  const units = selectRows(
+  return selectRows(
     context,
     `SELECT unit.id, unit.level, unit.name, unit.parent_id, parent.name AS parent_name,
        unit.is_archived OR parent.is_archived OR unit.status = 'blocked' AS is_closed
      FROM units unit LEFT JOIN units parent ON parent.id = unit.parent_id
-     WHERE ${buildRootPredicate(context, root, 'unit')} ${isAgency ? "AND unit.level = 'institution'" : ''}
-     ORDER BY unit.search_text, unit.id`,
+     WHERE ${buildRootPredicate(context, root, 'unit')} ${isAgency ? "AND unit.level = 'institution'" : ''}`,
     pickScopeIds(root),
   );
-  return isAgency ? [HOME_CARE_ROOT, ...units] : units;
 }

@@ -8,11 +8,12 @@ import Pill from '~components/Common/Pill';
 import Row from '~components/Common/Row';
 import Text from '~components/Common/Text';
 import DateTile from '~components/Service/DateTile';
-import {formatUnitPath} from '~domain/labels';
+import {useUser} from '~context/SessionContext';
 import {formatMoney} from '~domain/money';
 import {formatTimeRange, getClockTime} from '~domain/time';
 import {useApproveTimesheet} from '~hooks/useTimesheets';
 import {formatRate, joinParts} from '~utils/format';
+import {formatPathForUser} from '~utils/formatPathForUser';
 import TimeSummary from './TimeSummary';
 
 const FLAG_LABELS = {
@@ -28,6 +29,7 @@ const FLAG_LABELS = {
 const ApprovalCard = ({timesheet, onReject}) => {
   const {service, flags, hours, breakMinutes, note} = timesheet;
   const navigation = useNavigation();
+  const unitPath = formatPathForUser(service, useUser());
   const approval = useApproveTimesheet();
   const footer = (
     <>
@@ -67,7 +69,7 @@ const ApprovalCard = ({timesheet, onReject}) => {
           <Text variant="cardTitle">
             {service.providerName || service.qualification}
           </Text>
-          <Text variant="meta">{formatUnitPath(service)}</Text>
+          <Text variant="meta">{unitPath}</Text>
         </Column>
       </Row>
       <Row align="stretch">
@@ -87,7 +89,7 @@ const ApprovalCard = ({timesheet, onReject}) => {
           })}
           caption={joinParts(
             `${hours} h`,
-            breakMinutes ? `${breakMinutes} min break` : 'no break',
+            breakMinutes ? `${breakMinutes}\u00a0min\u00a0break` : 'no break',
           )}
           isHighlighted={flags.includes('deviation')}
         />

@@ -1,17 +1,18 @@
 import {useState} from 'react';
 import EmptyState from '~components/Common/EmptyState';
+import Skeleton from '~components/Common/Skeleton';
 import Content from '~components/Layout/Content';
 import {getReadableData} from '~components/Layout/QueryView';
 import Screen from '~components/Layout/Screen';
-import Skeleton from '~components/Common/Skeleton';
 import {useNow} from '~context/SessionContext';
+import {canSubmitHours} from '~domain/serviceStatus';
 import {useGoBack} from '~hooks/useAppNavigation';
 import {useService} from '~hooks/useServices';
 import {useTimesheet} from '~hooks/useTimesheets';
 import HoursForm from './components/HoursForm';
 
-/** Returns the EmptyState props that say why `service` takes no hours, or null if it does. */
-function findRefusal({status, timesheet, startsAt}, now) {
+/** Returns the EmptyState props that say why `service` takes no hours. */
+function describeRefusal({status, timesheet}) {
   if (timesheet && timesheet.status !== 'rejected') {
     return {
       icon: 'clock-check-outline',
@@ -26,14 +27,11 @@ function findRefusal({status, timesheet, startsAt}, now) {
       message: 'Hours can only be submitted for an assigned service.',
     };
   }
-  if (now < Date.parse(startsAt)) {
-    return {
-      icon: 'clock-outline',
-      title: 'This service has not started yet',
-      message: 'You can submit hours once it has.',
-    };
-  }
-  return null;
+  return {
+    icon: 'clock-outline',
+    title: 'This service has not started yet',
+    message: 'You can submit hours once it has.',
+  };
 }
 
 /** Submits or corrects the hours of a service. Params: serviceId. */
@@ -45,7 +43,8 @@ const HoursScreen = ({route}) => {
   const rejectedId =
     service?.timesheet?.status === 'rejected' && service.timesheet.id;
   const rejectedQuery = useTimesheet(rejectedId);
-  const refusal = service && findRefusal(service, now);
+  const refusal =
+    service && !canSubmitHours(service, now) && describeRefusal(service);
   const isLoaded =
     service &&
     (!rejectedId || (rejectedQuery.data && !rejectedQuery.isFetching));

@@ -1,5 +1,6 @@
 import {SERVICE_STATUSES} from '~domain/constants';
 import {formatDate, getWeekNumber} from '~domain/dates';
+import {groupBy} from '~domain/groupBy';
 import {sumDecimals} from '~domain/money';
 import {formatCount} from '~domain/text';
 import {formatRelativeDate} from '~utils/format';
@@ -26,14 +27,14 @@ export function describePeriodHours(services, {period, periodUnit}, today) {
 }
 
 export function groupStatusesByDate(services) {
-  const statusesByDate = {};
-  for (const {date, status} of services) {
-    const statuses = [status, ...(statusesByDate[date] ?? [])];
-    statusesByDate[date] = SERVICE_STATUSES.filter(known =>
-      statuses.includes(known),
-    );
-  }
-  return statusesByDate;
+  return Object.fromEntries(
+    [...groupBy(services, service => service.date)].map(([date, group]) => [
+      date,
+      SERVICE_STATUSES.filter(status =>
+        group.some(service => service.status === status),
+      ),
+    ]),
+  );
 }
 
 /** Returns the sections of AgendaList, with each service once. Only a date that the user picked precedes `dueServices`. */

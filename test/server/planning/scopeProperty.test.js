@@ -15,6 +15,7 @@ import {
 import {addDays} from '../../../domain/dates.js';
 import {formatHundredths, sumDecimals} from '../../../domain/money.js';
 import {DEFAULT_NOW, startFixture} from '../../support/fixture.js';
+import {applyAction} from '../../support/serviceActions.js';
 
 const FIRST_DATE = '2026-11-10';
 const PERIOD = {from: '2026-11-11', to: '2026-11-19'};
@@ -89,21 +90,20 @@ async function applyRequest({fixture, admin, provider, units}, request, date) {
     end,
     rate,
   });
-  const sendAction = (name, body) =>
-    admin.post(`/services/${service.id}/${name}`, {
-      version: service.version,
-      ...body,
-    });
+
   const descendants = units.filter(
     other => other !== unit && other.pathIds.includes(unit.id),
   );
   if (allocationIndex !== null && descendants.length > 0) {
-    service = await sendAction('allocate', {
+    service = await applyAction(admin, 'allocate', service, {
       unitId: pickItem(descendants, allocationIndex).id,
     });
   }
   if (action === 'offer' || action === 'cancel') {
-    await sendAction(action, {providerId: provider.id, reason: 'Not needed.'});
+    await applyAction(admin, action, service, {
+      providerId: provider.id,
+      reason: 'Not needed.',
+    });
   } else if (action !== 'none') {
     await claimService(provider, service);
   }

@@ -8,7 +8,9 @@ import {
   submitHours,
 } from '../../../dev/builders.js';
 import {assertError, assertFieldError} from '../../support/assertions.js';
+import {connectSocket} from '../../support/connectSocket.js';
 import {createSubmittedTimesheet, startFixture} from '../../support/fixture.js';
+import {waitUntil} from '../../support/waitUntil.js';
 
 /** Submits one timesheet per entry of `optionList`, on consecutive dates. */
 async function createTimesheets(fixture, optionList) {
@@ -149,6 +151,41 @@ test('a rejection needs a reason, and an approval of replaced values is refused'
     409,
     'invalid_state',
   );
+});
+
+test('a rejection signals the provider and the approvers in scope', async t => {
+  const fixture = await startFixture(t);
+  const [{id}] = await createTimesheets(fixture, [{}]);
+  const connections = await Promise.all(
+    [fixture.provider, fixture.planner].map(account =>
+      connectSocket(t, fixture.url, account),
+    ),
+  );
+
+  await fixture.admin.post(`/timesheets/${id}/reject`, {reason: 'Wrong day.'});
+
+  for (const {events} of connections) {
+    await waitUntil(() =>
+      events.some(({topics}) => topics?.includes('timesheets')),
+    );
+    assert.ok(events.some(({topics}) => topics?.includes('services')));
+  }
+});
+
+test('a blocked provider submits hours, and a blocked institution approves them', async t => {
+  const fixture = await startFixture(t);
+  const {coordinator, admin, provider, institution} = fixture;
+  const [{id, service}] = await createTimesheets(fixture, [{}]);
+  await admin.post(`/timesheets/${id}/reject`, {reason: 'Wrong day.'});
+  await coordinator.post(`/crm/contacts/${provider.id}/block`);
+  await coordinator.post(`/crm/contacts/${institution.id}/block`);
+
+  const {status} = await approveHours(
+    admin,
+    await submitHours(provider, service),
+  );
+
+  assert.equal(status, 'approved');
 });
 
 test('a bulk approval skips changed timesheets and sends the provider one message', async t => {

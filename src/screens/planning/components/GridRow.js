@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import Column from '~components/Common/Column';
 import Icon from '~components/Common/Icon';
 import Text from '~components/Common/Text';
 import Touchable from '~components/Common/Touchable';
@@ -19,7 +20,10 @@ function describeBlock(block) {
   const statusLabel = capitalizeText(block.status);
   const statusText = `${block.statusCount} ${statusLabel}`;
   if (!block.start) {
-    return [formatFill(block), statusText];
+    return [
+      `${formatFill(block)} filled`,
+      block.status === 'assigned' ? statusLabel : statusText,
+    ];
   }
   const isMixed = block.statusCount < block.requestedCount;
   return [
@@ -122,17 +126,16 @@ const GridRow = ({row, columns, actions}) => {
   return (
     <View style={gridStyles.row}>
       <UnitCell
-        style={gridStyles.unitCell}
+        style={[gridStyles.unitCell, styles.unitCell]}
         {...(hasChildren && {onPress: () => actions.openRow(row)})}>
-        <Text variant="control" numberOfLines={3}>
-          {hasChildren ? `${name}\u00a0›` : name}
-        </Text>
-        <Text variant="meta">
-          {joinParts(
-            formatTotals(row) || 'No requests',
-            formatHoursToApprove(row),
+        <Column isFlexible>
+          <Text variant="control">{name}</Text>
+          <Text variant="meta">{formatTotals(row) || 'No requests'}</Text>
+          {row.timesheetCount > 0 && (
+            <Text variant="meta">{formatHoursToApprove(row)}</Text>
           )}
-        </Text>
+        </Column>
+        {hasChildren && <Icon name="chevron-right" color="textSecondary" />}
       </UnitCell>
       {columns.map(renderCell)}
     </View>
@@ -140,6 +143,7 @@ const GridRow = ({row, columns, actions}) => {
 };
 
 const styles = StyleSheet.create({
+  unitCell: {flexDirection: 'row'},
   cell: {gap: spacing.xs, padding: spacing.xs},
   block: {
     justifyContent: 'center',

@@ -124,6 +124,8 @@ const GridView = ({selection, path, unitId, actions}) => {
 
   return (
     <FlatList
+      // Another unit starts at the top.
+      key={unitId}
       data={items}
       renderItem={renderItem}
       stickyHeaderIndices={STICKY_INDICES}

@@ -5,11 +5,11 @@ import Pill from '~components/Common/Pill';
 import Row from '~components/Common/Row';
 import Text from '~components/Common/Text';
 import {useNow, useUser} from '~context/SessionContext';
-import {formatUnitPath} from '~domain/labels';
-import {isTransitionAllowed} from '~domain/serviceStatus';
+import {isAllocatable} from '~domain/serviceStatus';
 import {DAY_MS, formatTimeRange} from '~domain/time';
 import {statusTones, tones} from '~theme';
 import {joinParts} from '~utils/format';
+import {formatPathForUser} from '~utils/formatPathForUser';
 
 function describeVisit({status, providerName, endsAt}, now) {
   const name = providerName || 'Your care provider';
@@ -25,28 +25,24 @@ function describeVisit({status, providerName, endsAt}, now) {
 
 function needsLocation(service, now) {
   return (
-    service.level === 'institution' &&
+    isAllocatable(service) &&
     !service.locationId &&
-    isTransitionAllowed(service, 'allocate') &&
     Date.parse(service.endsAt) > now &&
     Date.parse(service.startsAt) <= now + DAY_MS
   );
 }
 
-function describeCard(service, {role}, now) {
-  const {providerName, qualification, locationId, institutionName} = service;
+function describeCard(service, user, now) {
+  const {providerName, qualification} = service;
   const times = formatTimeRange(service);
-  return role === 'client'
+  return user.role === 'client'
     ? {
         title: describeVisit(service, now),
         subtitle: joinParts(times, qualification),
       }
     : {
         title: joinParts(times, providerName || qualification),
-        subtitle: joinParts(
-          role === 'agency' && locationId && institutionName,
-          formatUnitPath(service),
-        ),
+        subtitle: formatPathForUser(service, user),
       };
 }
 

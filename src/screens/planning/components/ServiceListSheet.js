@@ -1,8 +1,8 @@
-import Button from '~components/Common/Button';
 import Column from '~components/Common/Column';
 import EmptyState from '~components/Common/EmptyState';
 import Sheet from '~components/Common/Sheet';
 import Text from '~components/Common/Text';
+import NextPageButton from '~components/Layout/NextPageButton';
 import QueryView from '~components/Layout/QueryView';
 import {useToday} from '~context/SessionContext';
 import {usePlanningServices} from '~hooks/usePlanning';
@@ -37,14 +37,7 @@ const ServiceListSheet = ({title, filter, actions}) => {
   return (
     <Sheet title={title} onClose={actions.closeSheet}>
       <QueryView query={query}>{renderDates}</QueryView>
-      {query.hasNextPage && (
-        <Button
-          variant="secondary"
-          label="Show more"
-          isLoading={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      {query.hasNextPage && <NextPageButton query={query} label="Show more" />}
     </Sheet>
   );
 };

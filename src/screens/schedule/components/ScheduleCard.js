@@ -13,6 +13,7 @@ import {
   formatMoney,
   parseHundredths,
 } from '~domain/money';
+import {canSubmitHours} from '~domain/serviceStatus';
 import {joinParts} from '~utils/format';
 
 const TimesheetStatus = ({service: {timesheet, rate}}) => {
@@ -59,10 +60,9 @@ const SubmitAction = ({service: {id, timesheet, plannedHours}}) => {
  * Props: service.
  */
 const ScheduleCard = ({service}) => {
-  const {timesheet, startsAt} = service;
-  const hasStarted = useNow() >= Date.parse(startsAt);
-  const isRejected = timesheet?.status === 'rejected';
-  const footer = (hasStarted || timesheet) && (
+  const {timesheet} = service;
+  const isSubmittable = canSubmitHours(service, useNow());
+  const footer = (isSubmittable || timesheet) && (
     <>
       {timesheet && <TimesheetStatus service={service} />}
       {timesheet?.rejectReason ? (
@@ -72,7 +72,7 @@ const ScheduleCard = ({service}) => {
           message={timesheet.rejectReason}
         />
       ) : null}
-      {(!timesheet || isRejected) && <SubmitAction service={service} />}
+      {isSubmittable && <SubmitAction service={service} />}
     </>
   );
   return <ServiceCard service={service} footer={footer} />;
