@@ -41,7 +41,7 @@ export function runTransaction(context, callback) {
  * @param signal.topics First elements of the app's query keys: account, agency, organisation, crm, services, timesheets, invoices, notifications.
  * @param signal.userIds These users; null entries are ignored.
  * @param signal.scope Users who have these scope ids in scope (see pickScopeIds).
- * @param signal.qualification Active providers of `scope.agencyId` with this confirmed qualification.
+ * @param signal.qualification Active providers of `scope.agencyId` with this confirmed qualification; they get the topic `openServices`.
  */
 export function queueSignal(context, signal) {
   context.signals.push(signal);

@@ -50,12 +50,16 @@ function addUseCase(route, handler, options) {
       const call = statusCode === 201 && readIdempotentCall(request, input);
       const runUseCase = () => handler(context, input, {request, reply});
       reply.code(statusCode);
-      if (isTransactional) {
-        return runTransaction(context, () =>
-          call ? runOnce(context, call, runUseCase) : runUseCase(),
-        );
-      }
-      return call ? runOnceAsync(context, call, runUseCase) : runUseCase();
+      const runAuthorized = runIdempotent => {
+        // The actor can have been blocked or removed while the body was arriving.
+        if (method !== 'GET') {
+          context.actor = request.authorizeActor(context);
+        }
+        return call ? runIdempotent(context, call, runUseCase) : runUseCase();
+      };
+      return isTransactional
+        ? runTransaction(context, () => runAuthorized(runOnce))
+        : runAuthorized(runOnceAsync);
     },
   });
 }

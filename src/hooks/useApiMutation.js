@@ -1,29 +1,10 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useRef} from 'react';
+import {invalidateTopics} from '~api/topics';
 import {useToast} from '~context/ToastContext';
 
 const createIdempotencyKey = () =>
   Array.from({length: 3}, () => Math.random().toString(36).slice(2)).join('');
-
-/**
- * Refetches the queries whose key starts with one of `topics`, and the badge counts,
- * which depend on all topics. Without `topics` it refetches every query.
- */
-export async function invalidateTopics(queryClient, topics) {
-  const filters = {
-    predicate: ({queryKey: [topic]}) =>
-      !topics || topic === 'badges' || topics.includes(topic),
-  };
-  // invalidateQueries joins a first fetch in flight, whose response can predate the change.
-  const loadingQueries = queryClient
-    .getQueryCache()
-    .findAll({...filters, fetchStatus: 'fetching'})
-    .filter(query => query.state.data === undefined);
-  await queryClient.invalidateQueries(filters);
-  await queryClient.invalidateQueries({
-    predicate: query => loadingQueries.includes(query),
-  });
-}
 
 /**
  * Wraps a write. `callEndpoint(variables, requestConfig)` gets an Idempotency-Key

@@ -2,9 +2,9 @@ import {focusManager, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useEffectEvent} from 'react';
 import {AppState} from 'react-native';
 import {openSocket} from '~api/socket';
+import {invalidateTopics} from '~api/topics';
 import {useIsOnline} from '~context/ConnectionContext';
 import {useSession} from '~context/SessionContext';
-import {invalidateTopics} from './useApiMutation';
 import {useNotificationToast} from './useNotifications';
 
 const DEBOUNCE_MS = 120;

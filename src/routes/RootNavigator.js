@@ -4,7 +4,7 @@ import {useUser} from '~context/SessionContext';
 import {colors} from '~theme';
 import {joinParts} from '~utils/format';
 import BackgroundSync from './BackgroundSync';
-import {linking} from './linking';
+import {createLinking} from './linking';
 import {listStackScreens} from './screens';
 import SidebarLayout from './SidebarLayout';
 import TabNavigator from './TabNavigator';
@@ -33,7 +33,7 @@ const RootNavigator = () => {
   return (
     <NavigationContainer
       theme={THEME}
-      linking={linking}
+      linking={createLinking(Boolean(user))}
       documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator
         layout={renderLayout}

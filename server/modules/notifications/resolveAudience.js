@@ -42,7 +42,7 @@ export function resolveAudience(context, signals) {
           agencyId: scope.agencyId,
           qualification,
         }),
-        topics,
+        ['openServices'],
       );
     }
   }

@@ -44,11 +44,8 @@ test('a new service is signalled only to users in scope and qualified active pro
   ]);
   await waitUntil(() => listRecipients('sentinel').length === userIds.length);
 
-  assert.deepEqual(listRecipients('services'), [
-    'admin',
-    'coordinator',
-    'provider',
-  ]);
+  assert.deepEqual(listRecipients('services'), ['admin', 'coordinator']);
+  assert.deepEqual(listRecipients('openServices'), ['provider']);
 });
 
 test('a request for 20 services causes one event that names only topics', async t => {
@@ -61,7 +58,7 @@ test('a request for 20 services causes one event that names only topics', async 
   });
   await waitUntil(() => events.length > 0);
 
-  assert.deepEqual(events, [['services']]);
+  assert.deepEqual(events, [['openServices']]);
 });
 
 test('signing out closes the socket of that session', async t => {
