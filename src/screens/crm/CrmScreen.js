@@ -17,6 +17,7 @@ import {resolveContactType} from './contactLabels';
 /** The agency's contacts. Params: type; contactId, which a wide screen shows beside the list. */
 const CrmScreen = ({route, navigation}) => {
   const isWide = useIsWide();
+  const {agencyName} = useUser();
   const type = resolveContactType(route.params?.type);
   const selectedId = isWide ? route.params?.contactId : undefined;
   const [searchText, setSearchText] = useState('');
@@ -50,7 +51,12 @@ const CrmScreen = ({route, navigation}) => {
   };
 
   const tabs = (
-    <ContactTypeTabs value={type} counts={counts} onChange={selectType} />
+    <ContactTypeTabs
+      value={type}
+      counts={counts}
+      onChange={selectType}
+      style={isWide && styles.wideTabs}
+    />
   );
   const filters = (
     <ContactFilters
@@ -67,7 +73,7 @@ const CrmScreen = ({route, navigation}) => {
   return (
     <TabScreen
       title="CRM"
-      subtitle={useUser().agencyName}
+      subtitle={!isWide && agencyName}
       toolbar={tabs}
       action={{label: 'Add contact', onPress: addContact}}>
       <Column isFlexible style={styles.body}>
@@ -121,6 +127,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
+  wideTabs: {flexShrink: 1, width: 400},
   panes: {gap: 0},
   onlyPane: {flex: 1},
   listPane: {width: '40%', minWidth: 310, maxWidth: 480},

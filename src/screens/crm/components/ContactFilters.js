@@ -100,7 +100,7 @@ const ContactFilters = ({
   return isWide ? (
     <Row isWrapping>
       {searchInput}
-      {chips}
+      <ChipRow style={styles.wideChips}>{chips}</ChipRow>
     </Row>
   ) : (
     <>
@@ -110,6 +110,9 @@ const ContactFilters = ({
   );
 };
 
-const styles = StyleSheet.create({wideSearch: {flexGrow: 1, flexBasis: 300}});
+const styles = StyleSheet.create({
+  wideSearch: {flexGrow: 1, flexBasis: 300},
+  wideChips: {flexShrink: 1},
+});
 
 export default ContactFilters;

@@ -74,25 +74,27 @@ const ContactSummary = ({contact}) => {
             </Text>
           </Row>
         </Column>
+      </Row>
+      <Row>
+        <Column gap="xs" isFlexible>
+          {channels.map(({key, icon, value, suffix, placeholder}) => (
+            <Row key={key}>
+              <Icon name={icon} size={16} color="textSecondary" />
+              <Text
+                isFlexible
+                selectable
+                color={value ? 'textPrimary' : 'textSecondary'}>
+                {value ? value + suffix : placeholder}
+              </Text>
+            </Row>
+          ))}
+        </Column>{' '}
         <IconButton
           icon="pencil-outline"
           label="Edit contact"
           onPress={() => navigation.navigate('EditContact', {id: contact.id})}
         />
       </Row>
-      <Column gap="xs">
-        {channels.map(({key, icon, value, suffix, placeholder}) => (
-          <Row key={key}>
-            <Icon name={icon} size={16} color="textSecondary" />
-            <Text
-              isFlexible
-              selectable
-              color={value ? 'textPrimary' : 'textSecondary'}>
-              {value ? value + suffix : placeholder}
-            </Text>
-          </Row>
-        ))}
-      </Column>
     </Card>
   );
 };

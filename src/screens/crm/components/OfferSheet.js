@@ -29,6 +29,7 @@ const OfferSheet = ({contact, onOffer, onClose}) => {
     groupIdentical: true,
     from,
   });
+  const today = useToday();
   const offer = useOfferService();
   const name = getContactName(contact);
 
@@ -91,7 +92,7 @@ const OfferSheet = ({contact, onOffer, onClose}) => {
               label="From date"
               placeholder="From today"
               value={from}
-              minDate={useToday()}
+              minDate={today}
               onChange={date => setFrom(date || undefined)}
             />
           </>

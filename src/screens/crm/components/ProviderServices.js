@@ -5,6 +5,7 @@ import ConfirmSheet from '~components/Common/ConfirmSheet';
 import Pill from '~components/Common/Pill';
 import {useNow} from '~context/SessionContext';
 import {describeService} from '~domain/labels';
+import {canSubmitHours} from '~domain/serviceStatus';
 import {useAcceptOffer} from '~hooks/useServices';
 import {getContactName} from '../contactLabels';
 import ServiceSection from './ServiceSection';
@@ -52,20 +53,20 @@ const ProviderServices = ({contact}) => {
     ),
   });
 
-  const getAssignmentProps = ({id, startsAt, timesheet}) => ({
-    pill: timesheet ? (
-      <Pill status={timesheet.status} label={`Hours ${timesheet.status}`} />
-    ) : undefined,
-    footer: Date.parse(startsAt) <= now &&
-      timesheet?.status !== 'submitted' && (
+  const getAssignmentProps = service => {
+    const status = service.timesheet?.status;
+    return {
+      pill: status && <Pill status={status} label={`Hours ${status}`} />,
+      footer: canSubmitHours(service, now) && (
         <Button
           variant="secondary"
           isCompact
           label="Submit hours for them"
-          onPress={() => navigation.navigate('Hours', {serviceId: id})}
+          onPress={() => navigation.navigate('Hours', {serviceId: service.id})}
         />
       ),
-  });
+    };
+  };
 
   return (
     <>
