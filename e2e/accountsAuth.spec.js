@@ -72,6 +72,11 @@ test('a duplicate e-mail address and a used code are shown beside their fields, 
   await findButton(page, 'Change role').click();
   await page.getByRole('button', {name: 'Home care client'}).click();
   await expectFieldValues(page, REGISTRATION_VALUES);
+
+  await findButton(page, 'Change role').click();
+  await findButton(page, 'Back').click();
+  await findButton(page, 'Discard').click();
+  await expect(findButton(page, 'Sign in')).toBeVisible();
 });
 
 test('an invitation link registers a planner with their scope', async ({

@@ -51,8 +51,6 @@ export const passwordResetSchema = z.object({
   newPassword: passwordSchema,
 });
 
-export const nameSchema = requireText(lineSchema, 'Enter a name.');
-
 export const qualificationsSchema = z.array(qualificationSchema).max(100);
 
 export const providerProfileSchema = z
@@ -82,7 +80,7 @@ export const clientProfileSchema = z
 
 export const profileSchema = z
   .object({
-    name: nameSchema,
+    name: requireText(lineSchema, 'Enter a name.'),
     phone: phoneSchema,
     providerProfile: providerProfileSchema,
     clientProfile: clientProfileSchema,

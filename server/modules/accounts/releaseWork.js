@@ -10,9 +10,10 @@ import {
 } from '../../core/scope.js';
 import {selectRow, selectRows, updateRows} from '../../database/statements.js';
 import {releaseServices} from '../crm/releaseServices.js';
-import {notifyProviders, notifyRequester} from '../requests/notifications.js';
+import {notifyProviders} from '../requests/notifications.js';
 import {applyCancellation} from '../services/cancelService.js';
 import {SERVICE_SELECT} from '../services/queries.js';
+import {notifyAboutService} from '../services/transitionService.js';
 
 const CANCEL_REASON = 'The requester’s account was deleted.';
 const UNFINISHED = "s.status IN ('open', 'offered', 'assigned')";
@@ -36,10 +37,11 @@ export function listUnfinishedServices(context) {
   const {actor} = context;
   const condition =
     CONDITIONS_BY_ROLE[actor.role] ?? buildStaffCondition(actor);
+  // The unary plus keeps SQLite on the status index; the starts_at index would read the whole history.
   return actor.hasMembership
     ? selectRows(
         context,
-        `${SERVICE_SELECT} WHERE ${condition} ORDER BY s.starts_at`,
+        `${SERVICE_SELECT} WHERE ${condition} ORDER BY +s.starts_at`,
       )
     : [];
 }
@@ -76,12 +78,10 @@ function transferRequest(context, id, services) {
     requestId: id,
     recipientId: request.institutionId ?? request.clientId,
   });
-  notifyRequester(
-    context,
-    {...request, requesterId},
-    services,
-    'A colleague has left; their request is now yours',
-  );
+  notifyAboutService(context, [requesterId], services[0], {
+    title: 'A colleague has left; their request is now yours',
+    subject: {type: 'request', id},
+  });
   queueSignal(context, {topics: ['services'], scope: pickScopeIds(request)});
 }
 

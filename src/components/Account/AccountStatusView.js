@@ -50,7 +50,7 @@ const AccountStatusView = () => {
         </Row>
       </Card>
       {user.status === 'pending' && <ProfileChecklist />}
-      <Section title="Questions?">
+      <Section title="Your agency">
         <ListCard>
           <AgencyRow />
         </ListCard>

@@ -11,8 +11,8 @@ const AgencyRow = () => {
     <ListRow
       icon="account-tie-outline"
       title={name}
-      subtitle={phone || 'Your agency'}
-      action={phone ? <CallButton phone={phone} name={name} /> : null}
+      subtitle={phone || 'No phone number yet'}
+      action={<CallButton phone={phone} name={name} />}
     />
   );
 };
