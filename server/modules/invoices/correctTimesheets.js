@@ -1,11 +1,10 @@
 import {resolveWorkedTime} from '../../../domain/hours.js';
 import {formatHundredths} from '../../../domain/money.js';
 import {evaluateRule, RuleError} from '../../../domain/RuleError.js';
-import {queueSignal} from '../../core/context.js';
-import {pickScopeIds} from '../../core/scope.js';
 import {selectRow, updateRows} from '../../database/statements.js';
 import {findService} from '../services/queries.js';
 import {recordServiceEvent} from '../services/transitionService.js';
+import {signalTimesheetChange} from '../timesheets/announceTimesheet.js';
 import {assertNoTimesheetOverlap} from '../timesheets/assertNoTimesheetOverlap.js';
 
 /** Runs `callback`, and moves the field of its RuleError under `lines.<index>`. */
@@ -54,11 +53,7 @@ function correctTimesheet(context, correction) {
   recordServiceEvent(context, 'timesheet.correct', service, {
     hours: formatHundredths(workedTime.hoursHundredths),
   });
-  queueSignal(context, {
-    topics: ['timesheets', 'services'],
-    scope: pickScopeIds(service),
-    userIds: [service.providerId],
-  });
+  signalTimesheetChange(context, service);
   return {...timesheet, ...workedTime};
 }
 

@@ -1,7 +1,6 @@
 import {assertState} from '../../core/errors.js';
-import {announceInvoices} from './announcements.js';
 import {createBillingContext} from './billingContext.js';
-import {issueInvoice} from './issueInvoice.js';
+import {issueInvoices} from './issueInvoices.js';
 import {getVisibleInvoice} from './queries.js';
 import {readInvoice} from './readInvoice.js';
 import {updateLedgerStates} from './states.js';
@@ -18,13 +17,10 @@ export function issueCredit(context, original, reason) {
       hoursHundredths: -line.hoursHundredths,
       amountCents: -line.amountCents,
     })),
+    references: {creditedInvoiceId: original.id, creditReason: reason},
   };
-  const credit = issueInvoice(context, draft, {
-    creditedInvoiceId: original.id,
-    creditReason: reason,
-  });
+  const [credit] = issueInvoices(context, 'credit', [draft], {reason});
   updateLedgerStates(context, original.id);
-  announceInvoices(context, 'credit', [credit], {reason});
   return credit;
 }
 

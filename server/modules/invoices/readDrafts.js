@@ -86,7 +86,7 @@ function listTermMatches(context, terms) {
 }
 
 /** Lists drafts, latest week first. They have no issue date, so `from` and `to` compare with their week. */
-export function listDrafts(context, filter) {
+function selectDraftPage(context, filter) {
   const terms = listSearchTerms(filter.search);
   const isSearch = terms.length > 0;
   const query = {
@@ -120,7 +120,7 @@ export function isDraftId(id) {
   return id.startsWith(DRAFT_ID_PREFIX);
 }
 
-export function readDraft(context, id) {
+function selectDraft(context, id) {
   const [, periodStart, issuerId, recipientId] = id.split('_');
   const key = {periodStart, issuerId, recipientId};
   const {isPartial} = requireFound(findVisibleSum(context, key), 'draft');
@@ -130,3 +130,11 @@ export function readDraft(context, id) {
     isPartial,
   });
 }
+
+/** Runs `read` in a read transaction, because another process can issue a draft between two of its queries. */
+function wrapInSnapshot(read) {
+  return (context, input) => context.database.transaction(read)(context, input);
+}
+
+export const listDrafts = wrapInSnapshot(selectDraftPage);
+export const readDraft = wrapInSnapshot(selectDraft);

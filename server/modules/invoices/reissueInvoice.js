@@ -7,12 +7,11 @@ import {
   selectRow,
   selectValues,
 } from '../../database/statements.js';
-import {announceInvoices} from './announcements.js';
 import {createBillingContext} from './billingContext.js';
 import {correctTimesheets} from './correctTimesheets.js';
 import {issueCredit} from './creditInvoice.js';
 import {buildDraftHeader, DRAFT_KEY_CONDITION} from './drafts.js';
-import {issueInvoice} from './issueInvoice.js';
+import {issueInvoices} from './issueInvoices.js';
 import {calculateLineValues, WORK_COLUMNS, WORK_JOINS} from './lines.js';
 import {findInvoice, getVisibleInvoice} from './queries.js';
 import {readInvoice} from './readInvoice.js';
@@ -70,17 +69,13 @@ function issueReplacement(context, original, corrections) {
     return null;
   }
   const header = rebuildHeader(context, original);
-  const replacement = issueInvoice(
-    context,
-    {
-      ...header,
-      ...calculateInvoiceTotals(lines, header.vatRateHundredths),
-      lines,
-    },
-    {replacedInvoiceId: original.id},
-  );
-  announceInvoices(context, 'reissue', [replacement]);
-  return replacement;
+  const draft = {
+    ...header,
+    ...calculateInvoiceTotals(lines, header.vatRateHundredths),
+    lines,
+    references: {replacedInvoiceId: original.id},
+  };
+  return issueInvoices(context, 'reissue', [draft])[0];
 }
 
 /**

@@ -5,14 +5,13 @@ import {
   selectRow,
   selectValue,
 } from '../../database/statements.js';
-import {announceInvoices} from './announcements.js';
 import {createBillingContext} from './billingContext.js';
 import {DRAFT_KEY_COLUMNS, DRAFT_KEY_CONDITION, loadDraft} from './drafts.js';
 import {listDraftHolds, notifyAboutHold} from './holds.js';
-import {issueInvoice} from './issueInvoice.js';
+import {issueInvoices} from './issueInvoices.js';
 
 // A batch blocks the event loop and holds the write lock; the pause lets requests and other processes in.
-const BATCH_DURATION_MS = 12;
+const BATCH_DURATION_MS = 14;
 const BATCH_PAUSE_MS = 1;
 const INITIAL_KEY = {periodStart: '', issuerId: '', recipientId: ''};
 const RUN_CONDITION = `b.agency_id = @agencyId AND b.period_start < coalesce(@cutoffDate, '9999')`;
@@ -39,42 +38,40 @@ function findNextKey(context, {agencyId, cutoffDate, lastKey}) {
   );
 }
 
-function issueDraft(context, key) {
-  const invoice = issueInvoice(context, loadDraft(context, key));
-  executeStatement(
-    context,
-    `DELETE FROM unbilled_timesheets AS b WHERE ${DRAFT_KEY_CONDITION}`,
-    {agencyId: context.agency.id, ...key},
-  );
-  return invoice;
-}
-
 function holdDraft(context, key, holds) {
   holds.forEach(hold => notifyAboutHold(context, hold));
   return {...key, reasons: holds.map(hold => hold.reason)};
 }
 
 /**
- * Issues or holds the drafts after `run.lastKey` for BATCH_DURATION_MS, and advances `run`.
- * Drafts are read under the write lock, so overlapping runs cannot both issue one.
+ * Yields the drafts after `run.lastKey` that are not held, for BATCH_DURATION_MS, and removes their
+ * unbilled rows. They are read under the write lock, so overlapping runs cannot both issue one.
  */
-function processBatch(context, run) {
+function* dequeueDrafts(context, run) {
   const deadline = performance.now() + BATCH_DURATION_MS;
-  const invoices = [];
   do {
     const key = findNextKey(context, run);
     run.lastKey = key;
     if (!key) {
-      break;
+      return;
     }
     const holds = run.includeIncomplete ? [] : listDraftHolds(context, key);
     if (holds.length > 0) {
       run.skipped.push(holdDraft(context, key, holds));
     } else {
-      invoices.push(issueDraft(context, key));
+      const draft = loadDraft(context, key);
+      executeStatement(
+        context,
+        `DELETE FROM unbilled_timesheets AS b WHERE ${DRAFT_KEY_CONDITION}`,
+        {agencyId: run.agencyId, ...key},
+      );
+      yield draft;
     }
   } while (performance.now() < deadline);
-  announceInvoices(context, 'issue', invoices);
+}
+
+function processBatch(context, run) {
+  const invoices = issueInvoices(context, 'issue', dequeueDrafts(context, run));
   run.issuedCount += invoices.length;
   executeStatement(
     context,
@@ -92,7 +89,7 @@ function processBatch(context, run) {
 
 /**
  * Issues the drafts of an agency, oldest week first, in one transaction per batch.
- * Resolves to `{issuedCount, skipped}` after the last commit.
+ * Resolves to `{issuedCount, skipped}` after the last commit. A job's run stops, unfinished, at shutdown.
  *
  * @param options.cutoffDate Only weeks that start before this date; all weeks by default.
  * @param options.includeIncomplete Also issues held drafts.
@@ -114,7 +111,7 @@ export async function runInvoicing(context, options) {
     issuedCount: 0,
     skipped: [],
   };
-  while (run.lastKey) {
+  while (run.lastKey && !context.shutdownSignal?.aborted) {
     await setTimeout(BATCH_PAUSE_MS);
     runTransaction(context, () => {
       // Read under the write lock, so that issue dates never decrease within a series.

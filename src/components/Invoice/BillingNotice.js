@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
 import Button from '~components/Common/Button';
 import Notice from '~components/Common/Notice';
 import Row from '~components/Common/Row';
 import {useUser} from '~context/SessionContext';
 import {formatFieldList, listMissingBillingFields} from '~domain/billing';
+import {spacing} from '~theme';
 
 /** Tells a provider which billing details are missing. Renders nothing once they are complete, or for other roles. */
 const BillingNotice = () => {
@@ -21,7 +23,7 @@ const BillingNotice = () => {
       icon="file-alert-outline"
       title="Your billing details are incomplete"
       message={`Add your ${formatFieldList(missingFields)}. Until then your invoices are on hold.`}>
-      <Row>
+      <Row style={styles.actions}>
         <Button
           isCompact
           variant="secondary"
@@ -32,5 +34,9 @@ const BillingNotice = () => {
     </Notice>
   );
 };
+
+const styles = StyleSheet.create({
+  actions: {marginTop: spacing.xs},
+});
 
 export default BillingNotice;

@@ -12,11 +12,11 @@ import {joinParts} from '~utils/format';
 import {describeInvoiceDate, getInvoiceTitle} from './describeInvoice';
 import InvoiceStatusPill from './InvoiceStatusPill';
 
-function describeParties({issuerName, recipientName}, role) {
+function listPartyLabels({issuerName, recipientName}, role) {
   if (role === 'agency') {
-    return `${issuerName} to ${recipientName}`;
+    return [issuerName, `to ${recipientName}`];
   }
-  return role === 'provider' ? recipientName : issuerName;
+  return [role === 'provider' ? recipientName : issuerName];
 }
 
 /**
@@ -39,9 +39,13 @@ const InvoiceCard = ({invoice}) => {
           <Text variant="cardTitle">{formatMoney(invoice.total)}</Text>
         </Row>
         <Row align="flex-start">
-          <Text isFlexible numberOfLines={2}>
-            {describeParties(invoice, role)}
-          </Text>
+          <Column isFlexible>
+            {listPartyLabels(invoice, role).map(label => (
+              <Text key={label} numberOfLines={1}>
+                {label}
+              </Text>
+            ))}
+          </Column>
           <InvoiceStatusPill invoice={invoice} />
         </Row>
         <Text variant="meta">

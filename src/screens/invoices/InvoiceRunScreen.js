@@ -69,7 +69,7 @@ const InvoiceRunScreen = () => {
         {readyCount > 0 || isRunning ? (
           <>
             <Text variant="meta" isCentered>
-              Both parties are notified. An issued invoice cannot be edited.
+              Issuing is final, and notifies both parties.
             </Text>
             <OfflineHint />
             <Button

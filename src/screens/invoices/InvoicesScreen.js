@@ -13,6 +13,7 @@ import {useDebouncedValue} from '~hooks/useDebouncedValue';
 import {useInvoices, useInvoiceSummary} from '~hooks/useInvoices';
 import InvoiceFilters from './components/InvoiceFilters';
 import InvoiceStats from './components/InvoiceStats';
+import PeriodSheet from './components/PeriodSheet';
 import WeekChart from './components/WeekChart';
 
 const NO_FILTER = {search: ''};
@@ -68,7 +69,7 @@ const InvoicesScreen = ({navigation}) => {
   const user = useUser();
   const openTab = useOpenTab();
   const [filter, setFilter] = useState(NO_FILTER);
-  const [isExporting, setIsExporting] = useState(false);
+  const [sheet, setSheet] = useState(null);
   const search = useDebouncedValue(filter.search.trim()) || undefined;
   const query = useInvoices({...filter, search});
   const {data: summary} = useInvoiceSummary();
@@ -104,10 +105,14 @@ const InvoicesScreen = ({navigation}) => {
               variant="link"
               icon="download"
               label="Download all"
-              onPress={() => setIsExporting(true)}
+              onPress={() => setSheet('export')}
             />
           }>
-          <InvoiceFilters filter={filter} onChange={updateFilter} />
+          <InvoiceFilters
+            filter={filter}
+            onChange={updateFilter}
+            onPeriodPress={() => setSheet('period')}
+          />
         </Section>
       )}
     </>
@@ -131,11 +136,18 @@ const InvoicesScreen = ({navigation}) => {
           openTab,
         })}
       />
-      {isExporting && (
+      {sheet === 'period' && (
+        <PeriodSheet
+          period={filter}
+          onChange={updateFilter}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'export' && (
         <ExportSheet
           from={filter.from}
           to={filter.to}
-          onClose={() => setIsExporting(false)}
+          onClose={() => setSheet(null)}
         />
       )}
     </TabScreen>

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import Chip from '~components/Common/Chip';
 import ChipRow from '~components/Common/ChipRow';
 import Column from '~components/Common/Column';
@@ -7,7 +6,6 @@ import SearchInput from '~components/Common/SearchInput';
 import {useToday} from '~context/SessionContext';
 import {LIMITS} from '~domain/constants';
 import {findPeriodPreset} from '~utils/periods';
-import PeriodSheet from './PeriodSheet';
 
 const STATUS_OPTIONS = [
   {label: 'All'},
@@ -21,11 +19,10 @@ const STATUS_OPTIONS = [
 /**
  * Search, period and status of the invoice list.
  *
- * Props: filter (`{search, status, from, to}`), onChange(changes).
+ * Props: filter (`{search, status, from, to}`), onChange(changes), onPeriodPress.
  */
-const InvoiceFilters = ({filter, onChange}) => {
+const InvoiceFilters = ({filter, onChange, onPeriodPress}) => {
   const today = useToday();
-  const [isChoosingPeriod, setIsChoosingPeriod] = useState(false);
   const hasPeriod = Boolean(filter.from || filter.to);
   const periodLabel = findPeriodPreset(filter, today)?.label ?? 'Own dates';
   return (
@@ -44,7 +41,7 @@ const InvoiceFilters = ({filter, onChange}) => {
           icon="calendar"
           label={hasPeriod ? periodLabel : 'Period'}
           isSelected={hasPeriod}
-          onPress={() => setIsChoosingPeriod(true)}
+          onPress={onPeriodPress}
         />
       </Row>
       <ChipRow role="radiogroup" aria-label="Status">
@@ -58,13 +55,6 @@ const InvoiceFilters = ({filter, onChange}) => {
           />
         ))}
       </ChipRow>
-      {isChoosingPeriod && (
-        <PeriodSheet
-          period={filter}
-          onChange={onChange}
-          onClose={() => setIsChoosingPeriod(false)}
-        />
-      )}
     </>
   );
 };
