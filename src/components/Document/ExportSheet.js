@@ -10,10 +10,11 @@ import Field from '~components/Form/Field';
 import {useAdapters} from '~context/AdaptersContext';
 import {useToday} from '~context/SessionContext';
 import {useToast} from '~context/ToastContext';
-import {addToDate, getPeriod} from '~domain/dates';
+import {getPeriod} from '~domain/dates';
 import {exportSchema} from '~domain/schemas/documents';
 import {useApiForm} from '~hooks/useApiForm';
 import {useInvoiceExport} from '~hooks/useDocuments';
+import {listPeriodPresets} from '~utils/periods';
 
 const FORMATS = [
   {
@@ -30,20 +31,11 @@ const FORMATS = [
   },
 ];
 
-const listPresets = today =>
-  ['month', 'quarter', 'year'].flatMap(periodUnit => [
-    {label: `This ${periodUnit}`, ...getPeriod(today, periodUnit)},
-    {
-      label: `Last ${periodUnit}`,
-      ...getPeriod(addToDate(today, {[periodUnit]: -1}), periodUnit),
-    },
-  ]);
-
 const PeriodChips = ({form}) => {
   const {format, from, to} = useWatch({control: form.control});
   return (
     <ChipRow role="radiogroup" aria-label="Period">
-      {listPresets(useToday()).map(({label, ...period}) => (
+      {listPeriodPresets(useToday()).map(({label, ...period}) => (
         <Chip
           key={label}
           role="radio"
