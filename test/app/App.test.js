@@ -1,7 +1,19 @@
-import {act, cleanup, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {AppRegistry, Linking, NativeModules} from 'react-native';
 import Pdf from 'react-native-pdf';
-import {approveHours, claimService, requestServices, submitHours} from '../../dev/builders';
+import {
+  approveHours,
+  claimService,
+  requestServices,
+  submitHours,
+} from '../../dev/builders';
 import {PASSWORD} from '../../dev/logins';
 import {device, setConnected} from './support/nativeModules';
 import {startServer} from './support/startServer';
@@ -16,12 +28,16 @@ beforeAll(async () => {
   device.apiUrl = `${server.url}/`;
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   require('../../index');
-  PhoneApp = registerComponent.mock.calls.find(([name]) => name === 'Curashift')[1]();
+  PhoneApp = registerComponent.mock.calls.find(
+    ([name]) => name === 'Curashift',
+  )[1]();
 });
 
 beforeEach(async () => {
   fixture = await server.resetData('2026-11-09T06:00:00+01:00');
-  [service] = await requestServices(fixture.admin, fixture.departmentA, {date: '2026-11-10'});
+  [service] = await requestServices(fixture.admin, fixture.departmentA, {
+    date: '2026-11-10',
+  });
   setConnected(true);
 });
 
@@ -39,7 +55,10 @@ async function pressControl(name, role = 'button') {
 
 async function signIn() {
   render(<PhoneApp />);
-  fireEvent.changeText(await screen.findByLabelText('E-mail address'), fixture.provider.email);
+  fireEvent.changeText(
+    await screen.findByLabelText('E-mail address'),
+    fixture.provider.email,
+  );
   fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
   await pressControl('Sign in');
   await screen.findByRole('tab', {name: 'Schedule'});
@@ -65,8 +84,9 @@ test('a provider signs in, claims a service, sees it in Schedule and stays signe
   render(<PhoneApp />);
   await pressControl('Schedule', 'tab');
 
-  expect(await screen.findByText('Assigned')).toBeOnTheScreen();
-  expect(screen.getByText('07:00–15:00')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: /Dementia care/}),
+  ).toHaveTextContent(/07:00–15:00.*Assigned/);
   expect((await fixture.provider.get('/schedule')).items).toHaveLength(1);
 });
 
@@ -86,7 +106,10 @@ test('a refused calendar permission is explained, and the event is added once it
   await pressControl('Add to calendar');
   await screen.findByText('Added to your calendar.');
   expect(device.events).toMatchObject([
-    {location: 'Lindenlaan 12, 3581 CD Utrecht', startDate: '2026-11-10T06:00:00.000Z'},
+    {
+      location: 'Lindenlaan 12, 3581 CD Utrecht',
+      startDate: '2026-11-10T06:00:00.000Z',
+    },
   ]);
 });
 
@@ -96,7 +119,9 @@ test('an opened invoice is stored, and its PDF opens offline', async () => {
   await signIn();
   await pressControl('Invoices', 'tab');
   await pressControl(new RegExp(number));
-  await waitFor(() => expect(String(device.files.get(expectedPath))).toMatch(/^%PDF-/));
+  await waitFor(() =>
+    expect(String(device.files.get(expectedPath))).toMatch(/^%PDF-/),
+  );
 
   await act(async () => setConnected(false));
   await screen.findByText('You are offline.');
@@ -105,13 +130,19 @@ test('an opened invoice is stored, and its PDF opens offline', async () => {
   const pdfView = screen.UNSAFE_getByType(Pdf);
   expect(pdfView.props.source).toEqual({uri: `file://${expectedPath}`});
   fireEvent(pdfView, 'error', new Error('Load pdf failed'));
-  expect(await screen.findByText('This PDF could not be shown')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This PDF could not be shown'),
+  ).toBeOnTheScreen();
 });
 
 test('an unreadable keychain leads to Sign in', async () => {
-  NativeModules.RNKeychainManager.getGenericPasswordForOptions.mockRejectedValueOnce(new Error('Decryption failed'));
+  NativeModules.RNKeychainManager.getGenericPasswordForOptions.mockRejectedValueOnce(
+    new Error('Decryption failed'),
+  );
 
   render(<PhoneApp />);
 
-  expect(await screen.findByRole('button', {name: 'Sign in'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: 'Sign in'}),
+  ).toBeOnTheScreen();
 });
