@@ -114,7 +114,9 @@ test('a series takes typed times, a last date, its own rate, a ranked provider a
   );
   await findOption(page, 'Night').click();
   await page.getByRole('checkbox', {name: 'Friday'}).click();
-  await expect(findText(page, '€46.00 an hour Lindenhof’s rate')).toBeVisible();
+  await expect(
+    findText(page, /€46.00 an hour\s*Lindenhof’s rate/),
+  ).toBeVisible();
   await expect(findText(page, 'Plus €32.00 agency fee')).toBeVisible();
   await checkScreen(page, 'new-request');
 

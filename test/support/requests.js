@@ -19,3 +19,13 @@ export async function listNotificationTitles(account, category) {
     .filter(item => item.category === category)
     .map(({title}) => title);
 }
+
+/** Sends buildServiceRequest; resolves to `{status, body}` for any status. */
+export function sendRequest(requester, unit, fields, headers) {
+  return requester.send(
+    'POST',
+    '/services',
+    buildServiceRequest(unit, fields),
+    headers,
+  );
+}

@@ -20,6 +20,8 @@ CREATE TABLE service_requests (
   preferred_provider_id TEXT REFERENCES users,
   notes TEXT NOT NULL,
   created_at INTEGER NOT NULL,
+  -- When providers were told of an open service within 24 hours; once per request.
+  announced_at INTEGER,
   -- The triggers below maintain the remaining columns from the request's services.
   open_count INTEGER NOT NULL DEFAULT 0,
   offered_count INTEGER NOT NULL DEFAULT 0,
@@ -27,6 +29,7 @@ CREATE TABLE service_requests (
   completed_count INTEGER NOT NULL DEFAULT 0,
   -- Without cancelled services.
   total_cost_cents INTEGER NOT NULL DEFAULT 0,
+  first_starts_at INTEGER,
   -- The latest ends_at of an open service. The request is open until then.
   open_until INTEGER,
   -- The status of the request once it is no longer open.
@@ -54,6 +57,7 @@ BEGIN
     assigned_count = assigned_count + (new.status = 'assigned'),
     completed_count = completed_count + (new.status = 'completed'),
     total_cost_cents = total_cost_cents + (new.status <> 'cancelled') * new.planned_cost_cents,
+    first_starts_at = min(ifnull(first_starts_at, new.starts_at), new.starts_at),
     open_until = iif(new.status = 'open', max(ifnull(open_until, 0), new.ends_at), open_until)
   WHERE id = new.request_id;
 END;

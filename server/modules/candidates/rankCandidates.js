@@ -18,12 +18,15 @@ function buildCountSelect(targetId) {
 }
 
 // A rank is a negated count, so that all sort keys ascend, as a keyset cursor requires.
+// LIMIT -1 makes SQLite sort first, so the overlap check runs only until the page is full.
 const RANKED_TIER = {
-  select: `SELECT q.provider_id, q.search_text, -c.service_count AS recipient_rank,
+  select: `SELECT * FROM (
+    SELECT q.provider_id, q.search_text, -c.service_count AS recipient_rank,
       -${buildCountSelect('@locationId')} AS location_rank,
       -${buildCountSelect('@departmentId')} AS department_rank
-    FROM completion_counts c CROSS JOIN qualified_providers q ON q.provider_id = c.provider_id`,
-  condition: 'c.target_id = @recipientId',
+    FROM completion_counts c CROSS JOIN qualified_providers q ON q.provider_id = c.provider_id
+    WHERE c.target_id = @recipientId AND ${QUALIFIED_CONDITION}
+    ORDER BY department_rank, location_rank, recipient_rank, q.search_text, q.provider_id LIMIT -1) q`,
   orderBy: {
     departmentRank: 'department_rank',
     locationRank: 'location_rank',
@@ -33,7 +36,7 @@ const RANKED_TIER = {
 
 const UNRANKED_TIER = {
   select: 'SELECT q.provider_id, q.search_text FROM qualified_providers q',
-  condition: `${buildCountSelect('@recipientId')} = 0`,
+  condition: `${QUALIFIED_CONDITION} AND ${buildCountSelect('@recipientId')} = 0`,
 };
 
 function presentCandidate(context, row) {
@@ -53,7 +56,6 @@ function selectTierPage(context, {select, condition, orderBy}, parameters) {
   const query = {
     select,
     conditions: [
-      QUALIFIED_CONDITION,
       parameters.search && 'instr(q.search_text, @search)',
       condition,
       `NOT EXISTS (${buildOverlapSelect('q.provider_id', '@startsAt', '@endsAt')})`,

@@ -2,11 +2,16 @@
 import {describeService} from '../../../domain/labels.js';
 import {formatCount} from '../../../domain/text.js';
 import {DAY_MS} from '../../../domain/time.js';
+import {executeStatement} from '../../database/statements.js';
 import {listQualifiedProviderIds} from '../candidates/availability.js';
 import {
   listRequesterIds,
   notifyAboutService,
 } from '../services/transitionService.js';
+
+function getProviderId(service) {
+  return service.providerId ?? service.offeredToId;
+}
 
 function describeServices(services) {
   const description = describeService(services[0]);
@@ -25,7 +30,6 @@ function notifyAboutServices(context, userIds, services, notification) {
 
 /** Notifies each provider who is assigned to or offered any of `services`. `formatTitle` takes their count of services. */
 export function notifyProviders(context, services, formatTitle) {
-  const getProviderId = service => service.providerId ?? service.offeredToId;
   for (const providerId of new Set(
     services.map(getProviderId).filter(Boolean),
   )) {
@@ -48,12 +52,17 @@ export function notifyRequester(context, request, services, title) {
   });
 }
 
-/** Tells the preferred provider of their offers, and the other qualified providers of open services that start within 24 hours. */
-export function announceRequest(context, services) {
+/** Returns false if the request was already announced. */
+function markAnnounced(context, requestId) {
+  const sql =
+    'UPDATE service_requests SET announced_at = @now WHERE id = @requestId AND announced_at IS NULL';
+  return executeStatement(context, sql, {requestId}) > 0;
+}
+
+function announceOffers(context, services) {
   const offers = services.filter(({status}) => status === 'offered');
-  const preferredProviderId = offers[0]?.offeredToId;
-  if (preferredProviderId) {
-    notifyAboutServices(context, [preferredProviderId], offers, {
+  if (offers.length > 0) {
+    notifyAboutServices(context, [offers[0].offeredToId], offers, {
       category: 'offers',
       title: 'A service is offered to you',
       ...(offers.length > 1 && {
@@ -62,22 +71,40 @@ export function announceRequest(context, services) {
       }),
     });
   }
-  const urgentServices = services.filter(
-    ({status, startsAt}) =>
-      status === 'open' && startsAt <= context.now + DAY_MS,
+}
+
+/**
+ * Tells the qualified providers of the open ones among the `services` of a request that
+ * start within 24 hours. It does so once per request.
+ */
+export function announceUrgentServices(context, services) {
+  const nearServices = services.filter(
+    ({startsAt, endsAt}) =>
+      endsAt > context.now && startsAt <= context.now + DAY_MS,
   );
-  if (urgentServices.length > 0) {
-    const providerIds = listQualifiedProviderIds(
-      context,
-      services[0].qualification,
-    ).filter(id => id !== preferredProviderId);
-    notifyAboutServices(context, providerIds, urgentServices, {
-      category: 'urgentServices',
-      title: 'An open service starts within 24 hours',
-      ...(urgentServices.length > 1 && {
-        title: `${urgentServices.length} open services start within 24 hours`,
-        subject: {type: 'openServices'},
-      }),
-    });
+  const urgentServices = nearServices.filter(({status}) => status === 'open');
+  if (
+    urgentServices.length === 0 ||
+    !markAnnounced(context, services[0].requestId)
+  ) {
+    return;
   }
+  const involvedIds = nearServices.map(getProviderId);
+  const providerIds = listQualifiedProviderIds(context, services[0]).filter(
+    id => !involvedIds.includes(id),
+  );
+  notifyAboutServices(context, providerIds, urgentServices, {
+    category: 'urgentServices',
+    title: 'An open service starts within 24 hours',
+    ...(urgentServices.length > 1 && {
+      title: `${urgentServices.length} open services start within 24 hours`,
+      subject: {type: 'openServices'},
+    }),
+  });
+}
+
+/** Announces the offers and the urgent open services among the new or reopened `services` of one request. */
+export function announceRequest(context, services) {
+  announceOffers(context, services);
+  announceUrgentServices(context, services);
 }

@@ -28,11 +28,11 @@ export function previewRequest(context, input) {
     estimatedFee: sumOverServices(({startsAt, endsAt}) =>
       calculateAmountCents(calculateHours(startsAt, endsAt), feeCents),
     ),
-    candidateCount: countCandidates(
-      context,
-      plan.qualification,
-      occurrences[0],
-    ),
+    candidateCount: countCandidates(context, {
+      ...plan.scopeIds,
+      ...occurrences[0],
+      qualification: plan.qualification,
+    }),
     busyDates: provider ? listBusyDates(context, provider.id, occurrences) : [],
   };
 }

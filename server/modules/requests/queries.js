@@ -14,12 +14,16 @@ export const UNFILLED_CONDITION = "s.status IN ('open', 'offered')";
 export const CANCELLABLE_CONDITION =
   "s.status IN ('open', 'offered', 'assigned') AND s.starts_at > @now";
 
-/** Returns a subquery for the start of the first service `s` of request `r` that meets `condition` and has not ended. */
+/**
+ * Returns the SQL for the start of the first service `s` of request `r` that meets `condition` and has
+ * not ended. The caller ensures that some service meets it, so one future date needs no lookup.
+ */
 export function buildNextStartSelect(condition) {
-  return `(SELECT s.starts_at FROM services s
+  return `iif(r.first_date = r.last_date AND r.first_starts_at > @now, r.first_starts_at, (
+    SELECT s.starts_at FROM services s
     WHERE s.request_id = r.id AND ${condition} AND s.ends_at > @now
       AND s.starts_at > @now - ${LIMITS.serviceHours * HOUR_MS}
-    ORDER BY s.starts_at LIMIT 1)`;
+    ORDER BY s.starts_at LIMIT 1))`;
 }
 
 const REQUEST_SELECT = `

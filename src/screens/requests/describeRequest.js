@@ -16,6 +16,10 @@ export const WEEKDAY_NAMES = [
   'Sunday',
 ];
 
+/** Returns "3 services", or "3 visits" for a client. */
+export const formatServiceCount = (count, role) =>
+  formatCount(count, role === 'client' ? 'visit' : 'service');
+
 /** Names the requested unit or client as a user with `role` knows it. */
 export function formatRequestTitle(request, role) {
   const isCoordinator = role === 'agency';
@@ -28,18 +32,16 @@ export function formatRequestTitle(request, role) {
   return titles[request.level];
 }
 
-export function formatRequestSubtitle({
-  level,
-  locationName,
-  city,
-  locationCount,
-}) {
+export function formatRequestSubtitle(request) {
+  const {level, locationCount, requestedCount} = request;
+  const details = {
+    department: request.locationName,
+    location: request.city,
+    home: requestedCount > 0 && formatCount(requestedCount, 'visit'),
+  };
   return locationCount > 1
     ? `Any of ${locationCount} locations`
-    : joinParts(
-        LEVEL_LABELS[level],
-        level === 'department' ? locationName : city,
-      );
+    : joinParts(LEVEL_LABELS[level], details[level]);
 }
 
 /** Returns "Fri, Sat", "Mon–Fri" or "Every day". */

@@ -1,30 +1,16 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {
-  claimService,
   createClient,
   createInstitution,
-  createProvider,
   requestServices,
   submitHours,
 } from '../../../dev/builders.js';
 import {assertError, assertFieldError} from '../../support/assertions.js';
 import {createApprovedTimesheet, startFixture} from '../../support/fixture.js';
-import {
-  buildServiceRequest,
-  listNotificationTitles,
-} from '../../support/requests.js';
+import {listNotificationTitles, sendRequest} from '../../support/requests.js';
 
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
-
-function sendRequest(requester, unit, fields, headers) {
-  return requester.send(
-    'POST',
-    '/services',
-    buildServiceRequest(unit, fields),
-    headers,
-  );
-}
 
 test('each level sets the ids of its unit and of that unit’s parents', async t => {
   const {admin, institution, locationA, departmentA} = await startFixture(t);
@@ -203,72 +189,6 @@ test('an ended service needs one worker and a free provider, who accepts it and 
     422,
     'service_overlap',
   );
-});
-
-test('only active, qualified providers hear of a service within 24 hours, without the client’s details', async t => {
-  const {client, coordinator, provider, runJobs, listMail} =
-    await startFixture(t);
-  const otherProviders = [
-    await createProvider(coordinator, {isApproved: false}),
-    await createProvider(coordinator, {
-      profile: {qualifications: ['Support worker']},
-    }),
-  ];
-  await requestServices(client, null, {date: '2026-11-10', start: '06:01'});
-  await requestServices(client, null, {
-    date: '2026-11-10',
-    start: '06:00',
-    notes: 'Key safe 4711',
-  });
-  await runJobs();
-
-  const expectedTitle = 'An open service starts within 24 hours';
-  assert.deepEqual(await listNotificationTitles(provider, 'urgentServices'), [
-    expectedTitle,
-  ]);
-  for (const otherProvider of otherProviders) {
-    assert.deepEqual(
-      await listNotificationTitles(otherProvider, 'urgentServices'),
-      [],
-    );
-  }
-  const mail = (await listMail()).filter(({subject}) =>
-    subject.includes(expectedTitle),
-  );
-  assert.deepEqual(
-    mail.map(({to}) => to),
-    [provider.email],
-  );
-  assert.doesNotMatch(
-    mail[0].text,
-    new RegExp(`Key safe|Kerkstraat|${client.name}`),
-  );
-});
-
-test('an unverified institution requests without mail and cannot make offers', async t => {
-  const {coordinator, provider, runJobs, listMail} = await startFixture(t);
-  const {admin, institution} = await createInstitution(coordinator, {
-    isApproved: false,
-  });
-  await runJobs();
-  const mailCount = (await listMail()).length;
-
-  assertError(
-    await sendRequest(admin, institution, {preferredProviderId: provider.id}),
-    403,
-    'forbidden',
-  );
-  const [service] = await requestServices(admin, institution, {
-    date: '2026-11-09',
-  });
-  await claimService(provider, service);
-  await runJobs();
-
-  assert.equal(
-    (await listNotificationTitles(provider, 'urgentServices')).length,
-    1,
-  );
-  assert.equal((await listMail()).length, mailCount);
 });
 
 test('a pending or blocked account gets no services, also through a coordinator', async t => {

@@ -10,7 +10,6 @@ import Text from '~components/Common/Text';
 import {useNow, useToday, useUser} from '~context/SessionContext';
 import {formatMoney} from '~domain/money';
 import {formatTimeRange} from '~domain/time';
-import {joinParts} from '~utils/format';
 import {LEVEL_ICONS, QUALIFICATION_ICON} from '~utils/icons';
 import {
   describeDates,
@@ -29,27 +28,25 @@ const RequestCard = ({request, onPress}) => {
   const urgency = formatUrgency(request, useNow());
   const {period, ...dateTag} = describeDates(request, useToday());
   const {status, filledCount, requestedCount, requesterName} = request;
-  const isColleagueRequest = request.requesterId !== user.id && requesterName;
+  const isColleagueRequest =
+    request.requesterId !== user.id && requesterName !== '';
   return (
     <Card onPress={onPress} style={styles.growing}>
-      <Row gap="md" style={styles.growing}>
+      <Row gap="md" align="flex-start" style={styles.growing}>
         <IconTile icon={LEVEL_ICONS[request.level]} />
-        <Column isFlexible>
-          <Text variant="cardTitle" numberOfLines={onPress ? 3 : undefined}>
-            {formatRequestTitle(request, user.role)}
-          </Text>
-          <Text variant="meta" numberOfLines={onPress ? 2 : undefined}>
-            {joinParts(
-              formatRequestSubtitle(request),
-              isColleagueRequest && `by ${requesterName}`,
-            )}
-          </Text>
-        </Column>
-        {urgency ? (
-          <Pill tone="danger" label={urgency} />
-        ) : (
-          <Pill status={status} />
-        )}
+        <Row isFlexible isWrapping justify="space-between" gap="xs">
+          <Column style={styles.heading}>
+            <Text variant="cardTitle">
+              {formatRequestTitle(request, user.role)}
+            </Text>
+            <Text variant="meta">{formatRequestSubtitle(request)}</Text>
+          </Column>
+          {urgency ? (
+            <Pill tone="danger" label={urgency} />
+          ) : (
+            <Pill status={status} />
+          )}
+        </Row>
       </Row>
       <Row isWrapping style={styles.compact}>
         <Tag {...dateTag} />
@@ -58,6 +55,9 @@ const RequestCard = ({request, onPress}) => {
           label={formatTimeRange(request)}
         />
         <Tag icon={QUALIFICATION_ICON} label={request.qualification} />
+        {isColleagueRequest && (
+          <Tag icon="account-outline" label={`By ${requesterName}`} />
+        )}
       </Row>
       {requestedCount > 0 && (
         <Column style={styles.compact}>
@@ -81,6 +81,10 @@ const RequestCard = ({request, onPress}) => {
   );
 };
 
-const styles = StyleSheet.create({growing: {flexGrow: 1}, compact: {gap: 6}});
+const styles = StyleSheet.create({
+  growing: {flexGrow: 1},
+  heading: {maxWidth: '100%'},
+  compact: {gap: 6},
+});
 
 export default RequestCard;

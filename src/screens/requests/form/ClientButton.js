@@ -1,8 +1,8 @@
 import Notice from '~components/Common/Notice';
-import SelectButton from '~components/Common/SelectButton';
 import {ROLE_LABELS} from '~domain/labels';
 import {useContact} from '~hooks/useContacts';
 import {joinParts} from '~utils/format';
+import TargetButton from './TargetButton';
 
 /**
  * The client that a coordinator requests for, with a warning if their address is missing.
@@ -14,9 +14,8 @@ const ClientButton = ({clientId, ...props}) => {
   const homeAddress = client?.clientProfile?.homeAddress;
   return (
     <>
-      <SelectButton
-        label="Where"
-        text={joinParts(client?.name || ROLE_LABELS.client, homeAddress)}
+      <TargetButton
+        name={joinParts(client?.name || ROLE_LABELS.client, homeAddress)}
         {...props}
       />
       {client && !homeAddress && (

@@ -9,6 +9,7 @@ import {formatMoney} from '~domain/money';
 import {formatCount} from '~domain/text';
 import {tones} from '~theme';
 import {joinParts} from '~utils/format';
+import {formatServiceCount} from '../describeRequest';
 import {usePreview} from './PreviewContext';
 
 /** Returns "14 nurses free". A qualification that an agency added may have no regular plural. */
@@ -38,7 +39,7 @@ function describeOffer(providerName, [busyDate, ...otherBusyDates]) {
  */
 const PreviewSummary = ({form}) => {
   const {preview, error} = usePreview();
-  const noun = useUser().role === 'client' ? 'visit' : 'service';
+  const {role} = useUser();
   const [qualification, providerName] = useWatch({
     control: form.control,
     name: ['qualification', 'preferredProviderName'],
@@ -67,7 +68,7 @@ const PreviewSummary = ({form}) => {
       <Row justify="space-between" gap="xs" isWrapping>
         <Text variant="cardTitle">
           {joinParts(
-            formatCount(serviceCount, noun),
+            formatServiceCount(serviceCount, role),
             estimatedTotal && formatMoney(estimatedTotal),
           )}
         </Text>

@@ -1,4 +1,5 @@
 import {useWatch} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
 import Button from '~components/Common/Button';
 import Column from '~components/Common/Column';
 import Row from '~components/Common/Row';
@@ -52,10 +53,10 @@ const RateField = ({form}) => {
       ) : (
         <Row>
           {preview ? (
-            <Text variant="cardTitle" isFlexible>
-              {`${formatMoney(preview.rate)} an hour `}
+            <Row isFlexible isWrapping align="baseline" style={styles.rate}>
+              <Text variant="cardTitle">{`${formatMoney(preview.rate)} an hour`}</Text>
               <Text variant="meta">{`${preview.rateUnitName ?? RATE_OWNERS[preview.rateSource]}’s rate`}</Text>
-            </Text>
+            </Row>
           ) : (
             <Text color="textSecondary" isFlexible>
               The standard hourly rate applies
@@ -75,5 +76,7 @@ const RateField = ({form}) => {
     </Column>
   );
 };
+
+const styles = StyleSheet.create({rate: {rowGap: 0}});
 
 export default RateField;

@@ -40,6 +40,14 @@ function describePreset(request, requests, role) {
  */
 const RecentPresets = ({form, requests}) => {
   const {role} = useUser();
+
+  // Notes that the user typed stay; those of another preset are replaced.
+  const applyPreset = request => {
+    const notes = form.getValues('notes');
+    const isTyped = notes && requests.every(other => other.notes !== notes);
+    form.applyValues({...buildPresetValues(request), ...(isTyped && {notes})});
+  };
+
   return (
     requests.length > 0 && (
       <ChipRow role="group" aria-label="Recent requests">
@@ -51,7 +59,7 @@ const RecentPresets = ({form, requests}) => {
               icon="history"
               label={name}
               aria-label={joinParts(name, details)}
-              onPress={() => form.applyValues(buildPresetValues(request))}>
+              onPress={() => applyPreset(request)}>
               <Text
                 variant="control"
                 color="textSecondary"

@@ -1,6 +1,6 @@
+import OptionRow from '~components/Common/OptionRow';
 import SearchInput from '~components/Common/SearchInput';
 import Sheet from '~components/Common/Sheet';
-import OptionRow from '~components/Common/OptionRow';
 import PagedList from '~components/Layout/PagedList';
 
 /**

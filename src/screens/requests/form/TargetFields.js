@@ -2,16 +2,15 @@ import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import Column from '~components/Common/Column';
 import SegmentedControl from '~components/Common/SegmentedControl';
-import SelectButton from '~components/Common/SelectButton';
 import Field from '~components/Form/Field';
 import UnitPickerSheet from '~components/Unit/UnitPickerSheet';
 import {useUser} from '~context/SessionContext';
 import {UNIT_LEVELS} from '~domain/constants';
 import {LEVEL_LABELS} from '~domain/labels';
-import {formatUnitName} from '~domain/unitTree';
 import {LEVEL_ICONS} from '~utils/icons';
 import ClientButton from './ClientButton';
 import ClientPickerSheet from './ClientPickerSheet';
+import TargetButton from './TargetButton';
 import {findUnitForLevel} from './unitSelection';
 
 const LEVEL_HINTS = {
@@ -44,8 +43,6 @@ const TargetFields = ({form, units}) => {
   const [isPicking, setIsPicking] = useState(false);
   const unit = units.find(({id}) => id === unitId);
   const isHome = level === 'home';
-  const institutionPrefix =
-    isCoordinator && unit?.parentId ? `${unit.institutionName} › ` : '';
 
   const changeLevel = nextLevel => {
     if (nextLevel === level) {
@@ -77,9 +74,12 @@ const TargetFields = ({form, units}) => {
               onPress={openPicker}
             />
           ) : (
-            <SelectButton
-              label="Where"
-              text={unit && institutionPrefix + formatUnitName(unit)}
+            <TargetButton
+              name={unit?.name}
+              parentNames={[
+                isCoordinator && unit?.parentId && unit.institutionName,
+                level === 'department' && unit?.locationName,
+              ]}
               placeholder={`Choose the ${isHome ? 'client' : level}`}
               hasError={hasError}
               onPress={openPicker}
