@@ -2,33 +2,48 @@ import {RuleError} from '../../../domain/RuleError.js';
 import {calculateOfferExpiry} from '../../../domain/serviceStatus.js';
 import {queueSignal} from '../../core/context.js';
 import {createId} from '../../core/identifiers.js';
-import {insertRow} from '../../database/statements.js';
+import {executeStatement, insertRow} from '../../database/statements.js';
 import {presentService} from '../services/presentService.js';
 import {announceRequest} from './notifications.js';
 import {planRequest} from './planRequest.js';
 import {listRequestServices, recordRequestEvent} from './queries.js';
 
+/**
+ * Inserts the services of the stored request `requestId` with one statement. SQLite journals
+ * the pages that each statement with triggers touches, so a statement per row is slower.
+ */
 function insertServices(
   context,
-  {occurrences, provider},
+  requestId,
+  {occurrences, provider, feeCents},
   workerCount,
-  columns,
 ) {
-  for (const occurrence of occurrences) {
-    for (let index = 0; index < workerCount; index += 1) {
-      const isOffered = provider && index === 0;
-      insertRow(context, 'services', {
-        ...columns,
-        ...occurrence,
-        id: createId(),
-        status: isOffered ? 'offered' : 'open',
-        offeredToId: isOffered ? provider.id : null,
-        offerExpiresAt: isOffered
-          ? calculateOfferExpiry(occurrence, context.now)
-          : null,
-      });
-    }
-  }
+  const rows = occurrences.flatMap(occurrence =>
+    Array.from({length: workerCount}, (_, index) => ({
+      ...occurrence,
+      id: createId(),
+      ...(provider && index === 0
+        ? {
+            status: 'offered',
+            offeredToId: provider.id,
+            offerExpiresAt: calculateOfferExpiry(occurrence, context.now),
+          }
+        : {status: 'open'}),
+    })),
+  );
+  executeStatement(
+    context,
+    `INSERT INTO services (
+       request_id, agency_id, level, institution_id, location_id, department_id, client_id,
+       start_time, end_time, qualification, rate_cents, fee_cents,
+       id, date, starts_at, ends_at, planned_cost_cents, status, offered_to_id, offer_expires_at)
+     SELECT r.id, r.agency_id, r.level, r.institution_id, r.location_id, r.department_id, r.client_id,
+       r.start_time, r.end_time, r.qualification, r.rate_cents, @feeCents,
+       value ->> 'id', value ->> 'date', value ->> 'startsAt', value ->> 'endsAt', value ->> 'plannedCostCents',
+       value ->> 'status', value ->> 'offeredToId', value ->> 'offerExpiresAt'
+     FROM service_requests r CROSS JOIN json_each(@rowsJson) WHERE r.id = @requestId`,
+    {requestId, feeCents, rowsJson: JSON.stringify(rows)},
+  );
 }
 
 /** Stores a service request with one service per worker and date. */
@@ -45,16 +60,13 @@ export function createRequest(context, input) {
     );
   }
   const requestId = createId();
-  const sharedColumns = {
+  insertRow(context, 'service_requests', {
     ...scopeIds,
     level: input.level,
     startTime: input.start,
     endTime: input.end,
     qualification,
     rateCents,
-  };
-  insertRow(context, 'service_requests', {
-    ...sharedColumns,
     id: requestId,
     requesterId: context.actor.id,
     firstDate: occurrences[0].date,
@@ -66,11 +78,7 @@ export function createRequest(context, input) {
     notes: input.notes ?? '',
     createdAt: context.now,
   });
-  insertServices(context, plan, input.workerCount, {
-    ...sharedColumns,
-    requestId,
-    feeCents: plan.feeCents,
-  });
+  insertServices(context, requestId, plan, input.workerCount);
   const services = listRequestServices(context, requestId);
   recordRequestEvent(
     context,
