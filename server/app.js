@@ -19,6 +19,8 @@ export function buildServer({database, clock, mailer, config}) {
     logController: new LogController({disableRequestLogging: true}),
     trustProxy: config.trustProxy,
     bodyLimit: LIMITS.bodyBytes,
+    // Autoload imports every module as one plugin, which a loaded machine does not finish in the default 10 s.
+    pluginTimeout: 120_000,
   });
   server.decorate('dependencies', {
     database,
