@@ -3,7 +3,7 @@ import {
   createApprovedTimesheet,
   createSubmittedTimesheet,
 } from '../test/support/fixture.js';
-import {findButton, findText, openApp, openTab} from './support/actions.js';
+import {findButton, findText, openApp} from './support/actions.js';
 import {DESKTOP_VIEWPORT} from './support/browser.js';
 import {checkScreen} from './support/checkScreen.js';
 import {createLargeInstitution} from './support/planningData.js';
@@ -60,25 +60,6 @@ async function createWeek(fixture) {
     preferredProviderId: provider.id,
   });
 }
-
-test('a department request for 3 workers appears in Planning as three open services', async ({
-  page,
-  fixture,
-}) => {
-  await fixture.setClock('2026-11-09T12:00');
-  await openApp(page, fixture, fixture.admin);
-  await findButton(page, 'New request').first().click();
-  await chooseOption(page, 'Where', 'Dementia care');
-  await findButton(page, 'More workers').click({clickCount: 2});
-  await findSendButton(page).click();
-
-  await openTab(page, 'Planning');
-
-  await expect(
-    findControl(page, /07:00–15:00 · Nurse Lindenhof › Dementia care Open/),
-  ).toHaveCount(3);
-  await expect(findButton(page, 'Tue 10 Nov, open')).toBeVisible();
-});
 
 test('an admin drills from the institution to a department and opens a service', async ({
   page,
@@ -146,6 +127,27 @@ test('a client reads who is coming, and a pending client that approval is due', 
 test.describe('on a wide screen', () => {
   test.use({viewport: DESKTOP_VIEWPORT});
 
+  test('a department request for 3 workers appears in the grid as three open services', async ({
+    page,
+    fixture,
+  }) => {
+    await openApp(page, fixture, fixture.admin, '/planning');
+    await findButton(page, 'New request').click();
+    await chooseOption(page, 'Where', 'Dementia care');
+    await chooseOption(page, 'Qualification', /^Nurse/);
+    await findButton(page, 'More workers').click({clickCount: 2});
+    await findSendButton(page).click();
+
+    await findButton(
+      page,
+      'Dementia care, Mon 9 Nov · 07:00–15:00 · 3 Open',
+    ).click();
+
+    await expect(
+      findControl(page.getByRole('dialog'), /Nurse.*Open/),
+    ).toHaveCount(3);
+  });
+
   test('a coordinator sees all institutions and home care', async ({
     page,
     fixture,
@@ -156,12 +158,12 @@ test.describe('on a wide screen', () => {
     await expect(findText(page, '6 of 10', {exact: true})).toBeVisible();
     await checkScreen(page, 'planning-coordinator');
 
-    await findControl(page, /^Home care.›/).click();
+    await findControl(page, /^Home care 1 of 2 filled/).click();
     await expect(
       findControl(page, 'Willem Bakker, Wed 11 Nov · 08:00–10:00 · 1 Assigned'),
     ).toBeVisible();
     await findButton(page, 'All institutions').click();
-    await findControl(page, /^Alderbrook Care.›/).click();
+    await findControl(page, /^Alderbrook Care 5 of 8 filled/).click();
     await expect(findText(page, 'Institution-wide')).toBeVisible();
     await findButton(
       page,

@@ -12,12 +12,14 @@ import AgendaView from './components/AgendaView';
 import ApprovalsView from './components/ApprovalsView';
 import GridView from './components/GridView';
 import ServiceListSheet from './components/ServiceListSheet';
+import {useIsGridCompact} from './useIsGridCompact';
 import {usePlanningState} from './usePlanningState';
 
 const PlanningViews = ({route, navigation}) => {
   const user = useUser();
   const today = useToday();
   const isWide = useIsWide();
+  const isCompact = useIsGridCompact();
   const {approvalCount} = useBadgeCounts();
   const {sheet, ...planning} = usePlanningState(route.params?.date);
   const {selection, path, actions} = planning;
@@ -42,18 +44,19 @@ const PlanningViews = ({route, navigation}) => {
       style={isWide && styles.wideControl}
     />
   );
-  const toolbar = (
-    <Row justify="space-between" isFlexible isWrapping>
-      {viewControl}
-      {isGrid && (
-        <Row gap="xs" style={styles.period}>
-          <PeriodActions selection={selection} />
-          <PeriodNavigator selection={selection} style={styles.navigator} />
-        </Row>
-      )}
+  const weekControls = isGrid && (
+    <Row gap="xs" justify="flex-end">
+      <PeriodActions selection={selection} />
+      <PeriodNavigator selection={selection} style={styles.navigator} />
     </Row>
   );
-  const header = !isWide && viewControl;
+  const toolbar = (
+    <Row justify="space-between" isFlexible>
+      {viewControl}
+      {!isCompact && weekControls}
+    </Row>
+  );
+  const header = isWide ? isCompact && weekControls : viewControl;
   const action = actions.startRequest && {
     label: 'New request',
     onPress: () =>
@@ -91,8 +94,7 @@ const PlanningScreen = props =>
 
 const styles = StyleSheet.create({
   wideControl: {width: 258},
-  period: {flexShrink: 1},
-  navigator: {width: 256, flexShrink: 1},
+  navigator: {width: 256},
 });
 
 export default PlanningScreen;

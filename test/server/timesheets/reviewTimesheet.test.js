@@ -165,10 +165,8 @@ test('a rejection signals the provider and the approvers in scope', async t => {
   await fixture.admin.post(`/timesheets/${id}/reject`, {reason: 'Wrong day.'});
 
   for (const {events} of connections) {
-    await waitUntil(() =>
-      events.some(({topics}) => topics?.includes('timesheets')),
-    );
-    assert.ok(events.some(({topics}) => topics?.includes('services')));
+    await waitUntil(() => events.flat().includes('timesheets'));
+    assert.ok(events.flat().includes('services'));
   }
 });
 

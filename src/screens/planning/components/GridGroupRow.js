@@ -21,7 +21,7 @@ const GridGroupRow = ({row, isExpanded, onPress}) => (
     <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
       {row.name}
     </Text>
-    <Text variant="meta">
+    <Text variant="meta" style={styles.totals}>
       {joinParts(
         formatTotals(row) || 'No requests this week',
         formatHoursToApprove(row),
@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   name: {flexShrink: 1},
+  totals: {flexShrink: 0},
 });
 
 export default GridGroupRow;

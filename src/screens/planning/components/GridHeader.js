@@ -6,12 +6,12 @@ import gridStyles from './gridStyles';
 /**
  * The dates above the planning grid.
  *
- * Props: columns (`{date, label, isToday}`).
+ * Props: columns (`{date, label, isToday}`), isCompact (no unit column).
  */
-const GridHeader = ({columns}) => (
+const GridHeader = ({columns, isCompact}) => (
   <View style={styles.backdrop}>
     <View style={[gridStyles.row, styles.row]}>
-      <View style={gridStyles.unitCell} />
+      {!isCompact && <View style={gridStyles.unitCell} />}
       {columns.map(({date, label, isToday}) => (
         <View
           key={date}

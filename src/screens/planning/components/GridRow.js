@@ -2,59 +2,18 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Column from '~components/Common/Column';
 import Icon from '~components/Common/Icon';
+import Row from '~components/Common/Row';
 import Text from '~components/Common/Text';
 import Touchable from '~components/Common/Touchable';
 import {formatTimeRange} from '~domain/time';
-import {colors, radii, spacing, statusTones, tones, TOUCH_TARGET} from '~theme';
-import {capitalizeText, joinParts} from '~utils/format';
+import {colors, radii, spacing, TOUCH_TARGET} from '~theme';
 import {
-  formatFill,
   formatHoursToApprove,
   formatRowName,
   formatTotals,
 } from '../planningRows';
+import GridBlock from './GridBlock';
 import gridStyles from './gridStyles';
-
-/** Returns the two lines of a block. A block without times holds an institution's whole day. */
-function describeBlock(block) {
-  const statusLabel = capitalizeText(block.status);
-  const statusText = `${block.statusCount} ${statusLabel}`;
-  if (!block.start) {
-    return [
-      `${formatFill(block)} filled`,
-      block.status === 'assigned' ? statusLabel : statusText,
-    ];
-  }
-  const isMixed = block.statusCount < block.requestedCount;
-  return [
-    formatTimeRange(block),
-    isMixed ? joinParts(formatFill(block), statusLabel) : statusText,
-  ];
-}
-
-const Block = ({block, cellName, onPress}) => {
-  const {text, background} = tones[statusTones[block.status]];
-  const [title, caption] = describeBlock(block);
-  const warning = block.needsLocation && 'Needs location';
-  return (
-    <Touchable
-      aria-label={joinParts(cellName, title, caption, warning)}
-      style={[styles.block, {backgroundColor: background}]}
-      onPress={onPress}>
-      <Text variant="label" color={text}>
-        {title}
-      </Text>
-      <Text variant="tab" color={text}>
-        {caption}
-      </Text>
-      {warning && (
-        <Text variant="pill" color="danger">
-          {warning}
-        </Text>
-      )}
-    </Touchable>
-  );
-};
 
 const renderRequestHint = ({hovered, focused, pressed}) =>
   (hovered || focused || pressed) && (
@@ -67,9 +26,10 @@ const renderRequestHint = ({hovered, focused, pressed}) =>
  * One unit across the week. A block opens its services, and an empty cell starts a
  * request. A row that stands for a whole institution or for home care drills down.
  *
- * Props: row, columns (`{date, label, isToday, isRequestable}`), actions (usePlanningState).
+ * Props: row, columns (`{date, label, isToday, isRequestable}`), actions (usePlanningState),
+ * isCompact (the unit stands above its cells).
  */
-const GridRow = ({row, columns, actions}) => {
+const GridRow = ({row, columns, isCompact, actions}) => {
   const name = formatRowName(row);
   const hasChildren =
     !row.isGeneral && ['institution', 'homeCare'].includes(row.level);
@@ -112,7 +72,7 @@ const GridRow = ({row, columns, actions}) => {
     ) : (
       <View key={date} style={style}>
         {blocks.map(block => (
-          <Block
+          <GridBlock
             key={formatTimeRange(block)}
             block={block}
             cellName={cellName}
@@ -123,34 +83,43 @@ const GridRow = ({row, columns, actions}) => {
     );
   };
 
+  const Details = isCompact ? Row : Column;
   return (
-    <View style={gridStyles.row}>
+    <View style={[gridStyles.row, isCompact && styles.stacked]}>
       <UnitCell
-        style={[gridStyles.unitCell, styles.unitCell]}
+        style={[
+          styles.unitCell,
+          isCompact ? styles.unitHeading : gridStyles.unitCell,
+        ]}
         {...(hasChildren && {onPress: () => actions.openRow(row)})}>
-        <Column isFlexible>
-          <Text variant="control">{name}</Text>
+        <Details isFlexible>
+          <Text variant="control" style={styles.name}>
+            {name}
+          </Text>
           <Text variant="meta">{formatTotals(row) || 'No requests'}</Text>
           {row.timesheetCount > 0 && (
             <Text variant="meta">{formatHoursToApprove(row)}</Text>
           )}
-        </Column>
+        </Details>
         {hasChildren && <Icon name="chevron-right" color="textSecondary" />}
       </UnitCell>
-      {columns.map(renderCell)}
+      <Row gap={null} align="stretch" isFlexible={!isCompact}>
+        {columns.map(renderCell)}
+      </Row>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   unitCell: {flexDirection: 'row'},
-  cell: {gap: spacing.xs, padding: spacing.xs},
-  block: {
-    justifyContent: 'center',
-    minHeight: TOUCH_TARGET,
-    paddingLeft: spacing.sm,
+  stacked: {flexDirection: 'column'},
+  unitHeading: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
+  name: {flexShrink: 1},
+  cell: {
+    gap: spacing.xs,
+    minHeight: TOUCH_TARGET + 2 * spacing.xs,
+    paddingHorizontal: 2,
     paddingVertical: spacing.xs,
-    borderRadius: radii.control,
   },
   requestHint: {
     alignItems: 'center',

@@ -13,6 +13,7 @@ import {addDays, formatDate, listDates} from '~domain/dates';
 import {usePlanning} from '~hooks/usePlanning';
 import {radii, spacing} from '~theme';
 import {isRowListed} from '../planningRows';
+import {useIsGridCompact} from '../useIsGridCompact';
 import GridGroupRow from './GridGroupRow';
 import GridHeader from './GridHeader';
 import GridRow from './GridRow';
@@ -70,11 +71,12 @@ const EmptyGrid = () => (
 /**
  * The week on a wide screen: key figures above a virtualised grid of units and dates.
  *
- * Props: selection, path, unitId and actions of usePlanningState.
+ * Props: header (shown above the figures), and selection, path, unitId and actions of usePlanningState.
  */
-const GridView = ({selection, path, unitId, actions}) => {
+const GridView = ({header, selection, path, unitId, actions}) => {
   const {period} = selection;
   const today = useToday();
+  const isCompact = useIsGridCompact();
   const {contentStyle, refreshControl} = useScrollProps();
   const [expansionByUnitId, setExpansionByUnitId] = useState({});
   const query = usePlanning({resource: 'grid', unitId, ...period});
@@ -103,9 +105,9 @@ const GridView = ({selection, path, unitId, actions}) => {
       );
     }
     return row ? (
-      <GridRow {...{row, columns, actions}} />
+      <GridRow {...{row, columns, isCompact, actions}} />
     ) : (
-      <GridHeader columns={columns} />
+      <GridHeader columns={columns} isCompact={isCompact} />
     );
   };
 
@@ -141,6 +143,7 @@ const GridView = ({selection, path, unitId, actions}) => {
       ]}
       ListHeaderComponent={
         <Column gap="md" style={styles.overview}>
+          {header}
           <UnitPath path={path} actions={actions} />
           <QueryView query={query}>{renderOverview}</QueryView>
         </Column>

@@ -3,6 +3,7 @@ import Icon from '~components/Common/Icon';
 import Text from '~components/Common/Text';
 import Touchable from '~components/Common/Touchable';
 import {useToday} from '~context/SessionContext';
+import {getPeriod} from '~domain/dates';
 import {formatCount} from '~domain/text';
 import {radii, spacing, tones, TOUCH_TARGET} from '~theme';
 import {formatCalendarDate} from '~utils/format';
@@ -38,9 +39,13 @@ const PlanningNotices = ({
 }) => {
   const today = useToday();
   const {unallocated, recentRequestDate, nextDate} = calendar;
-  const {from, to} = selection.period;
+  const getPeriodStart = date => getPeriod(date, selection.periodUnit).from;
+  // The Today button already leads to a request in the current period.
   const isRequestHidden =
-    recentRequestDate && (recentRequestDate < from || recentRequestDate > to);
+    recentRequestDate &&
+    ![selection.date, today]
+      .map(getPeriodStart)
+      .includes(getPeriodStart(recentRequestDate));
   const targetDate = isRequestHidden
     ? recentRequestDate
     : hasNextDate && nextDate;
