@@ -6,6 +6,7 @@ import {
 } from '../dev/builders.js';
 import {findButton, findField, findText, openApp} from './support/actions.js';
 import {checkScreen} from './support/checkScreen.js';
+import {fillFields} from './support/fields.js';
 import {expect, test} from './support/test.js';
 
 const LONG_LOCATION_NAME =
@@ -14,12 +15,6 @@ const LONG_DEPARTMENT_NAME =
   'Psychogeriatrische revalidatieafdeling tweede verdieping west';
 
 const findRow = (page, name) => page.getByRole('button', {name});
-
-async function fillFields(page, values) {
-  for (const [label, value] of Object.entries(values)) {
-    await findField(page, label).fill(value);
-  }
-}
 
 /** Grows the fixture's institution to 6 locations and 25 departments. */
 async function createLargeTree({admin, institution, locationA}) {

@@ -39,7 +39,8 @@ export const agencySchema = z
     vatNo: printableSchema,
     iban: ibanSchema,
     timeZone: lineSchema.refine(
-      name => IANAZone.isValidZone(name),
+      // Newer runtimes also accept a fixed offset, which has no daylight saving.
+      name => /^[a-z]/i.test(name) && IANAZone.isValidZone(name),
       'Enter a time zone such as Europe/Amsterdam.',
     ),
     qualifications: z
@@ -49,6 +50,8 @@ export const agencySchema = z
         MAX_QUALIFICATION_COUNT,
         `Use at most ${MAX_QUALIFICATION_COUNT} qualifications.`,
       ),
+    // The list that the caller has seen. If given, a list that has changed since is not replaced.
+    previousQualifications: z.array(lineSchema).max(MAX_QUALIFICATION_COUNT),
     vatRate: createDecimalSchema(0, 10000),
     vatExemptionText: requireText(printableSchema),
     paymentTermDays: createIntegerSchema(0, 365, 'Enter 0 to 365 days.'),

@@ -2,6 +2,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {ROLES} from '../../../domain/constants.js';
 import {formatHundredths, parseHundredths} from '../../../domain/money.js';
 import {RuleError} from '../../../domain/RuleError.js';
+import {assertState} from '../../core/errors.js';
 import {createCode} from '../../core/identifiers.js';
 import {selectRow, selectValue, updateRows} from '../../database/statements.js';
 import {buildAppUrl} from '../notifications/queueMail.js';
@@ -73,8 +74,20 @@ function resolveTimeZone(context, agency, name) {
 }
 
 export function updateAgency(context, input) {
-  const {vatRate, feePerHour, timeZone, qualifications, ...columns} = input;
+  const {
+    vatRate,
+    feePerHour,
+    timeZone,
+    qualifications,
+    previousQualifications,
+    ...columns
+  } = input;
   const previous = getAgency(context);
+  assertState(
+    !previousQualifications ||
+      isDeepStrictEqual(previousQualifications, previous.qualifications),
+    'The qualifications have just changed. Check them and try again.',
+  );
   updateRows(
     context,
     'agencies',

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import Button from '~components/Common/Button';
-import ConfirmSheet from '~components/Common/ConfirmSheet';
+import MutationSheet from '~components/Form/MutationSheet';
 import ListRow from '~components/Common/ListRow';
 import Section from '~components/Common/Section';
 import QueryView from '~components/Layout/QueryView';
@@ -21,7 +21,6 @@ const InvitationList = ({institutionId, units}) => {
   const query = useInvitations(institutionId);
   const revocation = useRevokeInvitation();
   const [revokedId, setRevokedId] = useState(null);
-  const closeSheet = () => setRevokedId(null);
 
   const renderInvitation = invitation => (
     <ListRow
@@ -53,19 +52,15 @@ const InvitationList = ({institutionId, units}) => {
         }
       </QueryView>
       {revokedId && (
-        <ConfirmSheet
+        <MutationSheet
           title="Revoke this invitation?"
           message="Its code and link stop working at once."
           confirmLabel="Revoke"
           isDestructive
-          isPending={revocation.isPending}
-          onConfirm={() =>
-            revocation.submit(revokedId, {
-              successMessage: 'Invitation revoked.',
-              onSuccess: closeSheet,
-            })
-          }
-          onClose={closeSheet}
+          mutation={revocation}
+          variables={revokedId}
+          successMessage="Invitation revoked."
+          onClose={() => setRevokedId(null)}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import ConfirmSheet from '~components/Common/ConfirmSheet';
+import MutationSheet from '~components/Form/MutationSheet';
 import {useRemoveMember} from '~hooks/useTeam';
 
 /**
@@ -9,7 +9,7 @@ import {useRemoveMember} from '~hooks/useTeam';
 const RemoveMemberSheet = ({member, isOwnAccount, onClose}) => {
   const removal = useRemoveMember();
   const name = member.name || member.email;
-  const {successMessage, ...texts} = isOwnAccount
+  const texts = isOwnAccount
     ? {
         title: 'Leave this team?',
         message:
@@ -25,13 +25,11 @@ const RemoveMemberSheet = ({member, isOwnAccount, onClose}) => {
         successMessage: `${name} was removed.`,
       };
   return (
-    <ConfirmSheet
+    <MutationSheet
       {...texts}
       isDestructive
-      isPending={removal.isPending}
-      onConfirm={() =>
-        removal.submit(member.id, {successMessage, onSuccess: onClose})
-      }
+      mutation={removal}
+      variables={member.id}
       onClose={onClose}
     />
   );

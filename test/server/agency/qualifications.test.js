@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {claimService, requestServices} from '../../../dev/builders.js';
-import {assertFieldError} from '../../support/assertions.js';
+import {assertError, assertFieldError} from '../../support/assertions.js';
 import {createApprovedTimesheet, startFixture} from '../../support/fixture.js';
 
 const sendNurseRemoval = ({coordinator}) =>
@@ -23,6 +23,19 @@ test('the list keeps its order and existing spellings, without repeats', async t
     'Midwife',
     'Nurse',
   ]);
+});
+
+test('a list that is based on an outdated one is refused', async t => {
+  const {coordinator} = await startFixture(t);
+  const {qualifications} = await coordinator.get('/agency');
+  const sendAddition = name =>
+    coordinator.send('PATCH', '/agency', {
+      previousQualifications: qualifications,
+      qualifications: [...qualifications, name],
+    });
+
+  assert.equal((await sendAddition('Midwife')).status, 200);
+  assertError(await sendAddition('Dietitian'), 409, 'invalid_state');
 });
 
 test('the only qualification of an active provider cannot be removed', async t => {

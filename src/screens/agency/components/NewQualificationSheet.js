@@ -14,7 +14,10 @@ const NewQualificationSheet = ({qualifications, onClose}) => {
     schema: createNewQualificationSchema(qualifications),
     mutation: useUpdateAgency(),
     defaultValues: {name: ''},
-    buildVariables: ({name}) => ({qualifications: [...qualifications, name]}),
+    buildVariables: ({name}) => ({
+      previousQualifications: qualifications,
+      qualifications: [...qualifications, name],
+    }),
     fieldAliases: {qualifications: 'name'},
     successMessage: 'Qualification added.',
     onSuccess: onClose,

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import Button from '~components/Common/Button';
 import Card from '~components/Common/Card';
-import ConfirmSheet from '~components/Common/ConfirmSheet';
+import MutationSheet from '~components/Form/MutationSheet';
 import Row from '~components/Common/Row';
 import Section from '~components/Common/Section';
 import CodeBox from '~components/Team/CodeBox';
@@ -17,7 +17,6 @@ const RegistrationCodeSection = ({agency}) => {
   const {name, registrationCode, registrationUrl} = agency;
   const renewal = useRenewRegistrationCode();
   const [isConfirming, setIsConfirming] = useState(false);
-  const closeSheet = () => setIsConfirming(false);
   return (
     <Section
       title="Registration code"
@@ -42,19 +41,14 @@ const RegistrationCodeSection = ({agency}) => {
         </Row>
       </Card>
       {isConfirming && (
-        <ConfirmSheet
+        <MutationSheet
           title="Renew the registration code?"
           message="The current code and its link stop working. Accounts that have already registered stay."
           confirmLabel="Renew code"
           isDestructive
-          isPending={renewal.isPending}
-          onConfirm={() =>
-            renewal.submit(undefined, {
-              successMessage: 'You have a new code.',
-              onSuccess: closeSheet,
-            })
-          }
-          onClose={closeSheet}
+          mutation={renewal}
+          successMessage="You have a new code."
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Section>

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import ConfirmSheet from '~components/Common/ConfirmSheet';
+import MutationSheet from '~components/Form/MutationSheet';
 import Notice from '~components/Common/Notice';
 import {useUpdateAgency} from '~hooks/useAgency';
 
@@ -12,27 +12,24 @@ const RemoveQualificationSheet = ({name, qualifications, onClose}) => {
   const update = useUpdateAgency();
   const [refusalMessage, setRefusalMessage] = useState(null);
 
-  const removeQualification = () =>
-    update.submit(
-      {qualifications: qualifications.filter(other => other !== name)},
-      {
-        successMessage: `${name} was removed.`,
-        onSuccess: onClose,
-        onError: ({fields}) => {
-          setRefusalMessage(fields.qualifications);
-          return Boolean(fields.qualifications);
-        },
-      },
-    );
+  const showRefusal = ({fields}) => {
+    setRefusalMessage(fields.qualifications);
+    return Boolean(fields.qualifications);
+  };
 
   return (
-    <ConfirmSheet
+    <MutationSheet
       title={`Remove ${name}?`}
       message="It can no longer be requested, and it is removed from all providers’ profiles and all rates. Past services and invoices keep it."
       confirmLabel="Remove"
       isDestructive
-      isPending={update.isPending}
-      onConfirm={removeQualification}
+      mutation={update}
+      variables={{
+        previousQualifications: qualifications,
+        qualifications: qualifications.filter(other => other !== name),
+      }}
+      successMessage={`${name} was removed.`}
+      onError={showRefusal}
       onClose={onClose}>
       {refusalMessage ? (
         <Notice
@@ -41,7 +38,7 @@ const RemoveQualificationSheet = ({name, qualifications, onClose}) => {
           message={refusalMessage}
         />
       ) : null}
-    </ConfirmSheet>
+    </MutationSheet>
   );
 };
 

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import Button from '~components/Common/Button';
-import ConfirmSheet from '~components/Common/ConfirmSheet';
+import MutationSheet from '~components/Form/MutationSheet';
 import Notice from '~components/Common/Notice';
 import {formatCount} from '~domain/text';
 import {useGoBack} from '~hooks/useAppNavigation';
@@ -19,19 +19,6 @@ const ArchiveButton = ({unit: {id, level, name, futureServiceCount}}) => {
     level === 'location'
       ? 'This location and its departments'
       : 'This department';
-
-  const archiveUnit = () =>
-    update.submit(
-      {id, level, archived: true},
-      {
-        successMessage: `${name} is archived.`,
-        onSuccess: () => {
-          setIsConfirming(false);
-          goBack();
-        },
-      },
-    );
-
   return (
     <>
       <Button
@@ -41,13 +28,15 @@ const ArchiveButton = ({unit: {id, level, name, futureServiceCount}}) => {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmSheet
+        <MutationSheet
           title={`Archive ${name}?`}
           message={`${subject} can no longer get new requests or allocations. Hours, approvals and invoices go on, and you can restore it at any time.`}
           confirmLabel="Archive"
           isDestructive
-          isPending={update.isPending}
-          onConfirm={archiveUnit}
+          mutation={update}
+          variables={{id, level, archived: true}}
+          successMessage={`${name} is archived.`}
+          onSuccess={goBack}
           onClose={() => setIsConfirming(false)}>
           {futureServiceCount > 0 ? (
             <Notice
@@ -62,7 +51,7 @@ const ArchiveButton = ({unit: {id, level, name, futureServiceCount}}) => {
               message="No future services are planned here."
             />
           )}
-        </ConfirmSheet>
+        </MutationSheet>
       )}
     </>
   );

@@ -3,7 +3,7 @@ import Card from '~components/Common/Card';
 import Column from '~components/Common/Column';
 import IconButton from '~components/Common/IconButton';
 import IconTile from '~components/Common/IconTile';
-import Notice from '~components/Common/Notice';
+import Pill from '~components/Common/Pill';
 import Row from '~components/Common/Row';
 import Tag from '~components/Common/Tag';
 import Text from '~components/Common/Text';
@@ -52,14 +52,10 @@ const InstitutionCard = ({institution}) => {
         {costCenterCode ? (
           <Tag icon="pound" label={`Cost centre ${costCenterCode}`} />
         ) : null}
+        {status === 'pending' && (
+          <Pill status="pending" label="Not yet verified" />
+        )}
       </Row>
-      {status === 'pending' && (
-        <Notice
-          tone="warning"
-          icon="clock-outline"
-          message="Not yet verified by the agency. You can already request services; offers to a chosen provider follow after verification."
-        />
-      )}
       {isEditing && (
         <EditUnitSheet unit={institution} onClose={() => setIsEditing(false)} />
       )}
