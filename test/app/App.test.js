@@ -53,15 +53,15 @@ async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
 }
 
-async function signIn() {
+async function signIn(account = fixture.provider) {
   render(<PhoneApp />);
   fireEvent.changeText(
     await screen.findByLabelText('E-mail address'),
-    fixture.provider.email,
+    account.email,
   );
   fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
   await pressControl('Sign in');
-  await screen.findByRole('tab', {name: 'Schedule'});
+  await screen.findByRole('tab', {name: 'Profile'});
 }
 
 async function issueInvoice() {
@@ -87,6 +87,7 @@ test('a provider signs in, claims a service, sees it in Schedule and stays signe
   expect(
     await screen.findByRole('button', {name: /Dementia care/}),
   ).toHaveTextContent(/07:00–15:00.*Assigned/);
+  screen.unmount();
   expect((await fixture.provider.get('/schedule')).items).toHaveLength(1);
 });
 
@@ -134,6 +135,33 @@ test('an opened invoice is stored, and its PDF opens offline', async () => {
     await screen.findByText('This PDF could not be shown'),
   ).toBeOnTheScreen();
 });
+
+test.each([
+  [
+    'admin',
+    {
+      Requests: /Dementia care/,
+      Planning: /Lindenhof/,
+      Invoices: /CS0001-00001/,
+      Profile: 'Sign out',
+    },
+  ],
+  ['coordinator', {CRM: 'Noor Visser', Planning: /Alderbrook Care/}],
+])(
+  'the tabs of the %s render their data',
+  async (accountName, expectedTexts) => {
+    await issueInvoice();
+    await requestServices(fixture.admin, fixture.departmentA, {
+      date: '2026-11-11',
+    });
+    await signIn(fixture[accountName]);
+
+    for (const [tabName, expectedText] of Object.entries(expectedTexts)) {
+      await pressControl(tabName, 'tab');
+      expect((await screen.findAllByText(expectedText))[0]).toBeOnTheScreen();
+    }
+  },
+);
 
 test('an unreadable keychain leads to Sign in', async () => {
   NativeModules.RNKeychainManager.getGenericPasswordForOptions.mockRejectedValueOnce(

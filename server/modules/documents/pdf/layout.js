@@ -33,19 +33,20 @@ export function measureRow(document, cells, padding = 0) {
   return Math.max(...heights) + 2 * padding;
 }
 
+/** Returns the cell's height. */
 function drawCell(document, cell, top) {
   const {left, options} = prepareCell(document, cell);
   document
     .fillColor(TEXT_STYLES[cell.style].color)
     .text(cell.text, left, top, options);
+  return options.width ? document.y - top : document.currentLineHeight();
 }
 
 /** The caller reserves the row's height. */
 export function drawRow(document, cells, padding = 0) {
-  const top = document.y;
-  const height = measureRow(document, cells, padding);
-  cells.forEach(cell => drawCell(document, cell, top + padding));
-  document.y = top + height;
+  const top = document.y + padding;
+  const heights = cells.map(cell => drawCell(document, cell, top));
+  document.y = top + Math.max(...heights) + padding;
 }
 
 /** Draws full-width text of any length, continuing on further pages. */
