@@ -206,6 +206,27 @@ test('a provider whose open service is taken meanwhile claims another position',
   expect(await countScheduledServices(fixture.provider)).toBe(1);
 });
 
+test('a service that was taken and has reopened can be claimed', async ({
+  page,
+  fixture,
+}) => {
+  const otherProvider = await createProvider(fixture.coordinator);
+  const [service] = await requestServices(fixture.admin, fixture.departmentB, {
+    date,
+  });
+  await openApp(page, fixture, fixture.provider, `/services/${service.id}`);
+  await expect(findButton(page, 'Claim')).toBeEnabled();
+  const claimed = await claimService(otherProvider, service);
+  await findButton(page, 'Back to open services').click();
+  await expect(findText(page, 'No open services')).toBeVisible();
+
+  await applyAction(otherProvider, 'withdraw', claimed);
+  await findCard(page, 'Hospice').click();
+  await findButton(page, 'Claim').click();
+
+  await expect(findText(page, ASSIGNED_MESSAGE)).toBeVisible();
+});
+
 test('an overlapping claim is refused with the service that it overlaps', async ({
   page,
   fixture,

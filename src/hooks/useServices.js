@@ -50,9 +50,16 @@ export function useService(id) {
     queryFn: () => getService(id),
     staleTime: 0,
   });
-  return listed?.dataUpdatedAt > query.dataUpdatedAt
-    ? {...query, ...listed}
-    : query;
+  if (!listed || listed.dataUpdatedAt <= query.dataUpdatedAt) {
+    return query;
+  }
+  // A 404 from before the list was fetched no longer holds: the service has reopened since.
+  const isErrorStale = query.errorUpdatedAt < listed.dataUpdatedAt;
+  return {
+    ...query,
+    ...listed,
+    ...(isErrorStale && {error: null, isError: false}),
+  };
 }
 
 export const useOtherPositions = id =>

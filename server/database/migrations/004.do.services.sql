@@ -43,4 +43,5 @@ CREATE INDEX services_provider_id_starts_at_index ON services (provider_id, star
 CREATE INDEX services_offered_to_id_index ON services (offered_to_id, starts_at, id) WHERE offered_to_id IS NOT NULL;
 CREATE INDEX services_offer_expires_at_index ON services (offer_expires_at) WHERE offer_expires_at IS NOT NULL;
 CREATE INDEX services_assigned_index ON services (provider_id, starts_at, id) WHERE status = 'assigned';
-CREATE INDEX services_open_index ON services (agency_id, starts_at, id, ends_at, qualification, institution_id, location_id, client_id) WHERE status = 'open';
+CREATE INDEX services_open_index ON services (agency_id, starts_at, id, ends_at, qualification, request_id, institution_id, location_id, department_id, client_id) WHERE status = 'open';
+CREATE INDEX services_open_positions_index ON services (request_id, starts_at, location_id, department_id, id) WHERE status = 'open';

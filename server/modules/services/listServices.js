@@ -1,4 +1,4 @@
-import {ROLES} from '../../../domain/constants.js';
+import {ROLES, SERVICE_STATUSES} from '../../../domain/constants.js';
 import {assertAccess} from '../../core/access.js';
 import {assertPermission, requireFound} from '../../core/errors.js';
 import {
@@ -22,8 +22,8 @@ import {
   buildScopeSource,
 } from './listSources.js';
 import {
-  buildIdenticalClause,
   FIRST_POSITION_CONDITION,
+  OTHER_POSITION_CONDITION,
   POSITION_COUNT_COLUMN,
 } from './positions.js';
 import {presentService} from './presentService.js';
@@ -36,6 +36,11 @@ import {
 
 // The app shows "99+" from 100, so counting stops there.
 const MAX_TOTAL_COUNT = 100;
+
+// Literals: SQLite recompiles a statement on every run if a bound value could select a partial index.
+const STATUS_CONDITIONS = Object.fromEntries(
+  SERVICE_STATUSES.map(status => [status, `s.status = '${status}'`]),
+);
 
 // A provider has no scope, and filters within the agency.
 function isFilterable(context, row) {
@@ -91,7 +96,7 @@ function buildFilterConditions(filter) {
     // With a cursor, `from` must not compete with it as the lower bound of the index range.
     ...buildDateConditions({from: !cursor && from, to}),
     cursor && from && 's.date >= @from',
-    filter.status && 's.status = @status',
+    STATUS_CONDITIONS[filter.status],
     filter.qualification && 's.qualification = @qualification COLLATE NOCASE',
     filter.requestId && 's.request_id = @requestId',
     filter.institutionId && 's.institution_id = @institutionId',
@@ -103,29 +108,17 @@ function buildFilterConditions(filter) {
   ];
 }
 
-/** With `filter.groupIdentical`, the first page also has `totalCount`, the number of items on all pages. */
 function selectServicePage(context, {source, condition, column}, filter) {
-  const conditions = [condition, ...buildFilterConditions(filter)];
   const query = {
     select: buildServiceSelect(source, [
       column,
       filter.groupIdentical && POSITION_COUNT_COLUMN,
     ]),
-    conditions,
+    conditions: [condition, ...buildFilterConditions(filter)],
     orderBy: {startsAt: 's.starts_at', id: 's.id'},
     presentRow: presentService,
   };
-  const page = selectPage(context, query, filter);
-  if (filter.groupIdentical && !filter.cursor) {
-    page.totalCount = page.nextCursor
-      ? selectValue(
-          context,
-          `SELECT count(*) FROM (SELECT 1 FROM ${source} WHERE ${joinConditions(conditions)} LIMIT ${MAX_TOTAL_COUNT})`,
-          filter,
-        )
-      : page.items.length;
-  }
-  return page;
+  return selectPage(context, query, filter);
 }
 
 function buildListQuery(actor, input, filter) {
@@ -149,18 +142,51 @@ function buildListQuery(actor, input, filter) {
   };
 }
 
-/** Lists the services in the actor's scope; for a provider, the claimable ones and their offers. */
+/** Counts the items on the first page and after it, up to MAX_TOTAL_COUNT. */
+function countItems(context, input, filter, {items, nextCursor}) {
+  if (!nextCursor) {
+    return items.length;
+  }
+  const {id, startsAt} = items.at(-1);
+  const nextFilter = {
+    ...filter,
+    cursor: nextCursor,
+    lastId: id,
+    lastStartsAt: Date.parse(startsAt),
+  };
+  const {source, condition} = buildListQuery(context.actor, input, nextFilter);
+  const conditions = [
+    '(s.starts_at, s.id) > (@lastStartsAt, @lastId)',
+    condition,
+    ...buildFilterConditions(nextFilter),
+  ];
+  return selectValue(
+    context,
+    `SELECT @limit + count(*) FROM (
+       SELECT 1 FROM ${source} WHERE ${joinConditions(conditions)} LIMIT max(${MAX_TOTAL_COUNT} - @limit, 0))`,
+    nextFilter,
+  );
+}
+
+/**
+ * Lists the services in the actor's scope; for a provider, the claimable ones and their
+ * offers. With `groupIdentical`, items have `positionCount` and the first page `totalCount`.
+ */
 export function listServices(context, input) {
   const {actor} = context;
   if (actor.role === 'provider' || input.status === 'open') {
     assertAccess(actor, {roles: ROLES, statuses: ['active']});
   }
   const filter = resolveFilter(context, input);
-  return selectServicePage(
+  const page = selectServicePage(
     context,
     buildListQuery(actor, input, filter),
     filter,
   );
+  if (filter.groupIdentical && !filter.cursor) {
+    page.totalCount = countItems(context, input, filter, page);
+  }
+  return page;
 }
 
 /** Lists the claimable services that are identical to the service `id`, which may itself be taken. */
@@ -169,7 +195,7 @@ export function listOtherPositions(context, input) {
   const filter = {...input, requestId, providerId: context.actor.id};
   const query = {
     source: buildClaimableSource(filter),
-    condition: `s.id <> @id AND EXISTS (SELECT 1 ${buildIdenticalClause('other.id = @id')})`,
+    condition: OTHER_POSITION_CONDITION,
   };
   return selectServicePage(context, query, filter);
 }

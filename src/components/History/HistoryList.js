@@ -1,6 +1,6 @@
-import Button from '~components/Common/Button';
 import ListCard from '~components/Common/ListCard';
 import Text from '~components/Common/Text';
+import NextPageButton from '~components/Layout/NextPageButton';
 import QueryView from '~components/Layout/QueryView';
 import EventRow from './EventRow';
 
@@ -20,13 +20,7 @@ const HistoryList = ({query, hasSubject}) => (
             <EventRow key={event.id} event={event} hasSubject={hasSubject} />
           ))}
           {query.hasNextPage && (
-            <Button
-              variant="link"
-              label="Show earlier"
-              requiresConnection
-              isLoading={query.isFetchingNextPage}
-              onPress={() => query.fetchNextPage()}
-            />
+            <NextPageButton query={query} label="Show earlier" />
           )}
         </ListCard>
       )

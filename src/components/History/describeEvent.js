@@ -5,6 +5,10 @@ import {formatCount} from '~domain/text';
 const EVENT_TYPES = {
   'request.create': ['clipboard-plus-outline', 'Requested {services}'],
   'request.take_over': ['account-switch-outline', 'Request taken over'],
+  'request.hand_over': [
+    'account-switch-outline',
+    'Request passed to a colleague',
+  ],
   'request.edit_notes': ['note-edit-outline', 'Notes changed'],
   'service.claim': ['account-check-outline', 'Claimed by {provider}', 'info'],
   'service.offer': ['send-outline', 'Offered to {provider}', 'offer'],

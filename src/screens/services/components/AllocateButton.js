@@ -48,6 +48,7 @@ const AllocateButton = ({service}) => {
       <Button
         variant="secondary"
         isCompact
+        icon="map-marker-outline"
         label="Allocate"
         requiresConnection
         isLoading={allocate.isPending || (isPicking && query.isPending)}

@@ -22,7 +22,9 @@ function describeProvider(service, now, today) {
     return 'Was assigned';
   }
   if (service.timesheet) {
-    return 'Has submitted hours';
+    return service.timesheet.status === 'rejected'
+      ? 'Can submit the hours again'
+      : 'Has submitted hours';
   }
   if (now < Date.parse(service.startsAt)) {
     return 'Is coming';

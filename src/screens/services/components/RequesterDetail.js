@@ -11,7 +11,6 @@ import {isAllocatable} from '~domain/serviceStatus';
 import {useServiceHistory} from '~hooks/useServices';
 import {formatRate} from '~utils/format';
 import {QUALIFICATION_ICON} from '~utils/icons';
-import {formatPlannedHours} from '../serviceText';
 import AllocateButton from './AllocateButton';
 import CancellationFooter from './CancellationFooter';
 import CandidateSection from './CandidateSection';
@@ -27,7 +26,7 @@ function describeCost(service) {
     Number(service.feePerHour) > 0
       ? ` The agency adds a fee of ${formatRate(service.feePerHour)}.`
       : '';
-  return `${formatPlannedHours(service)} at ${formatRate(service.rate)}, before breaks and any VAT.${fee}`;
+  return `Before breaks and any VAT.${fee}`;
 }
 
 const RequestCard = ({service}) => {
@@ -84,14 +83,12 @@ const RequesterDetail = ({query}) => {
         <>
           <OutcomeNotice service={service} />
           <ProviderCard service={service} />
-          <ListCard>
-            <UnitRow
-              service={service}
-              action={
-                isActive &&
-                isAllocatable(service) && <AllocateButton service={service} />
-              }
-            />
+          <ListCard
+            footer={
+              isActive &&
+              isAllocatable(service) && <AllocateButton service={service} />
+            }>
+            <UnitRow service={service} />
             <ListRow
               icon={QUALIFICATION_ICON}
               title={service.qualification}
