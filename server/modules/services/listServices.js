@@ -7,11 +7,7 @@ import {
   pickScopeIds,
 } from '../../core/scope.js';
 import {selectPage} from '../../database/pagination.js';
-import {
-  joinConditions,
-  selectRow,
-  selectValue,
-} from '../../database/statements.js';
+import {selectRow} from '../../database/statements.js';
 import {findAgencyUser} from '../accounts/users.js';
 import {findUnit} from '../organisation/queries.js';
 import {AREA_CONDITION, listAreaIds} from './areaFilter.js';
@@ -33,9 +29,6 @@ import {
   getAgencyService,
   OVERLAP_PREDICATE,
 } from './queries.js';
-
-// The app shows "99+" from 100, so counting stops there.
-const MAX_TOTAL_COUNT = 100;
 
 // Literals: SQLite recompiles a statement on every run if a bound value could select a partial index.
 const STATUS_CONDITIONS = Object.fromEntries(
@@ -142,35 +135,9 @@ function buildListQuery(actor, input, filter) {
   };
 }
 
-/** Counts the items on the first page and after it, up to MAX_TOTAL_COUNT. */
-function countItems(context, input, filter, {items, nextCursor}) {
-  if (!nextCursor) {
-    return items.length;
-  }
-  const {id, startsAt} = items.at(-1);
-  const nextFilter = {
-    ...filter,
-    cursor: nextCursor,
-    lastId: id,
-    lastStartsAt: Date.parse(startsAt),
-  };
-  const {source, condition} = buildListQuery(context.actor, input, nextFilter);
-  const conditions = [
-    '(s.starts_at, s.id) > (@lastStartsAt, @lastId)',
-    condition,
-    ...buildFilterConditions(nextFilter),
-  ];
-  return selectValue(
-    context,
-    `SELECT @limit + count(*) FROM (
-       SELECT 1 FROM ${source} WHERE ${joinConditions(conditions)} LIMIT max(${MAX_TOTAL_COUNT} - @limit, 0))`,
-    nextFilter,
-  );
-}
-
 /**
  * Lists the services in the actor's scope; for a provider, the claimable ones and their
- * offers. With `groupIdentical`, items have `positionCount` and the first page `totalCount`.
+ * offers. With `groupIdentical`, items have `positionCount`.
  */
 export function listServices(context, input) {
   const {actor} = context;
@@ -178,15 +145,11 @@ export function listServices(context, input) {
     assertAccess(actor, {roles: ROLES, statuses: ['active']});
   }
   const filter = resolveFilter(context, input);
-  const page = selectServicePage(
+  return selectServicePage(
     context,
     buildListQuery(actor, input, filter),
     filter,
   );
-  if (filter.groupIdentical && !filter.cursor) {
-    page.totalCount = countItems(context, input, filter, page);
-  }
-  return page;
 }
 
 /** Lists the claimable services that are identical to the service `id`, which may itself be taken. */

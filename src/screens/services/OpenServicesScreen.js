@@ -19,10 +19,12 @@ const TITLE = 'Open services';
 
 const renderService = service => <OpenServiceCard service={service} />;
 
-function formatMatchCount({totalCount}, isFiltered) {
+// "50+" until the last page is loaded, which spares the busiest route a count query.
+function formatMatchCount({data, hasNextPage}, isFiltered) {
+  const {length} = data.items;
   const subject = isFiltered ? 'your filters' : 'your qualifications';
-  const count = totalCount > 99 ? '99+' : totalCount || 'None';
-  return `${count} ${totalCount === 1 ? 'matches' : 'match'} ${subject}`;
+  const count = hasNextPage ? `${length}+` : length || 'None';
+  return `${count} ${count === 1 ? 'matches' : 'match'} ${subject}`;
 }
 
 const OpenServiceList = () => {
@@ -65,7 +67,7 @@ const OpenServiceList = () => {
       title={TITLE}
       subtitle={
         query.data
-          ? formatMatchCount(query.data, isFiltered)
+          ? formatMatchCount(query, isFiltered)
           : 'Services that you can claim'
       }>
       <PagedList

@@ -2,10 +2,10 @@ import {formatDate} from '~domain/dates';
 import {formatCount} from '~domain/text';
 import {getClockTime} from '~domain/time';
 
-/** Returns "Day service", "Evening service" or "Night service" by the start time, or "Home care visit". */
+/** Returns "Day service", "Evening service" or "Night service" by the start time, or "Home care". */
 export function formatServiceTitle({level, start}) {
   if (level === 'home') {
-    return 'Home care visit';
+    return 'Home care';
   }
   if (start < '05:00' || start >= '21:00') {
     return 'Night service';
