@@ -7,6 +7,7 @@ import {
 import {applyAction} from '../test/support/serviceActions.js';
 import {findButton, findField, findText, openApp} from './support/actions.js';
 import {checkScreen} from './support/checkScreen.js';
+import {startTapCounter} from './support/startTapCounter.js';
 import {expect, test} from './support/test.js';
 
 const date = '2026-11-10';
@@ -88,14 +89,7 @@ test('a provider claims an open service in two taps', async ({
   ]);
   await checkScreen(page, 'open-services');
 
-  await page.evaluate(() => {
-    window.tapCount = 0;
-    document.addEventListener(
-      'pointerdown',
-      () => (window.tapCount += 1),
-      true,
-    );
-  });
+  const getTapCount = await startTapCounter(page);
   await findCard(page, 'Dementia care').click();
   await expect(
     findText(page, 'Nothing else in your schedule that day'),
@@ -105,7 +99,7 @@ test('a provider claims an open service in two taps', async ({
 
   await expect(findText(page, ASSIGNED_MESSAGE)).toBeVisible();
   await expect(findCard(page, 'Dementia care')).toContainText('2 positions');
-  expect(await page.evaluate(() => window.tapCount)).toBe(2);
+  expect(await getTapCount()).toBe(2);
   expect(await countScheduledServices(fixture.provider)).toBe(2);
 });
 
