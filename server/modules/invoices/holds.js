@@ -43,7 +43,8 @@ export function listDraftHolds(context, {issuerId, recipientId}) {
 /** Returns `{userIds, subject}`: the party's own users if they can resolve the hold, else the coordinators. */
 function resolveHoldAudience(context, {party, cause}) {
   if (party.hasLogin) {
-    return {userIds: [party.id], subject: {type: 'profile'}};
+    const type = party.kind === 'provider' ? 'billingDetails' : 'homeAddress';
+    return {userIds: [party.id], subject: {type}};
   }
   const adminIds = context.listRecipientUserIds(party.id);
   if (
@@ -51,13 +52,13 @@ function resolveHoldAudience(context, {party, cause}) {
     cause !== UNVERIFIED_CAUSE &&
     adminIds.length > 0
   ) {
-    return {userIds: adminIds, subject: {type: 'profile'}};
+    return {userIds: adminIds, subject: {type: 'organisation'}};
   }
   return {
     userIds: listCoordinatorIds(context, context.agency.id),
     subject:
       party.kind === 'agency'
-        ? {type: 'profile'}
+        ? {type: 'agency'}
         : {type: 'contact', id: party.id},
   };
 }

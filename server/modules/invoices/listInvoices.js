@@ -8,7 +8,7 @@ import {
   findInvoiceHeader,
 } from './queries.js';
 import {listDrafts} from './readDrafts.js';
-import {findMatchingInvoiceIds, listSearchTerms} from './search.js';
+import {findMatches, listSearchTerms} from './search.js';
 import {buildStatusCondition} from './states.js';
 
 /**
@@ -20,7 +20,10 @@ import {buildStatusCondition} from './states.js';
 export function selectInvoiceIdPage(context, filter) {
   const {actor} = context;
   const terms = listSearchTerms(filter.search);
-  const matchIds = terms.length > 0 && findMatchingInvoiceIds(context, terms);
+  const {ids: matchIds, ...matchDates} =
+    terms.length > 0 ? findMatches(context, terms) : {};
+  const from = [filter.from, matchDates.from].filter(Boolean).sort().at(-1);
+  const to = [filter.to, matchDates.to].filter(Boolean).sort().at(0);
   const source = matchIds
     ? 'json_each(@matchIds) hit CROSS JOIN invoice_ledger e ON e.invoice_id = hit.value'
     : 'invoice_ledger e';
@@ -30,13 +33,15 @@ export function selectInvoiceIdPage(context, filter) {
       // The unary plus keeps SQLite on the primary key when it looks up matches.
       buildOwnerPredicate(actor, matchIds ? '+e.owner_id' : 'e.owner_id'),
       buildStatusCondition(filter.status, 'e'),
-      filter.from && 'e.issue_date >= @from',
-      filter.to && 'e.issue_date <= @to',
+      from && 'e.issue_date >= @from',
+      // SQLite uses one upper bound, and a cursor is the narrower one.
+      to && `${filter.cursor ? '+' : ''}e.issue_date <= @to`,
       // A planner can own several rows of one invoice; the first stands for it.
       actor.role === 'planner' &&
         `NOT EXISTS (SELECT 1 FROM invoice_ledger other WHERE other.invoice_id = e.invoice_id
            AND other.owner_id < e.owner_id AND ${buildOwnerPredicate(actor, '+other.owner_id')})`,
-      matchIds === null &&
+      terms.length > 0 &&
+        !matchIds &&
         `NOT EXISTS (SELECT 1 FROM invoices i CROSS JOIN json_each(@terms) term
            WHERE i.id = e.invoice_id AND NOT instr(i.search_text, term.value))`,
     ],
@@ -46,6 +51,8 @@ export function selectInvoiceIdPage(context, filter) {
   };
   return selectPage(context, query, {
     ...filter,
+    from,
+    to,
     terms: JSON.stringify(terms),
     matchIds: JSON.stringify(matchIds),
   });

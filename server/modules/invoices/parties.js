@@ -6,13 +6,17 @@
 import {listMissingBillingFields} from '../../../domain/billing.js';
 import {PRIVATE_CLIENT_LABEL, ROLE_LABELS} from '../../../domain/labels.js';
 import {findUnprintableCharacter} from '../../../domain/text.js';
-import {selectRow} from '../../database/statements.js';
+import {selectRow, selectRows} from '../../database/statements.js';
 
 const USER_COLUMNS = `u.id, u.role AS kind, u.name AS user_name,
   u.deleted_at IS NOT NULL AS is_deleted, u.password_hash IS NOT NULL AS has_login`;
 
 function getPrintableName({userName = ''}) {
   return findUnprintableCharacter(userName) ? '' : userName;
+}
+
+function getIssuerName(row) {
+  return row.businessName || getPrintableName(row) || ROLE_LABELS.provider;
 }
 
 function createParty(row, name, missingFields) {
@@ -55,7 +59,7 @@ export function loadIssuer(context, agency, id) {
         );
   return createParty(
     row,
-    row.businessName || getPrintableName(row) || ROLE_LABELS.provider,
+    getIssuerName(row),
     listMissingBillingFields({...row, vatLiable: row.isVatLiable}),
   );
 }
@@ -83,4 +87,28 @@ export function loadRecipient(context, id) {
     name || PRIVATE_CLIENT_LABEL,
     [!name && 'billing name', !row.address && 'address'].filter(Boolean),
   );
+}
+
+/** Lists `{id, name}` of the issuers whose `issuer_id` the SQL `idSelect` selects, in one query. */
+export function listIssuerNames(context, idSelect) {
+  return selectRows(
+    context,
+    `SELECT issuer_id, coalesce(p.business_name, (SELECT name FROM agencies WHERE id = issuer_id)) AS business_name,
+       iif(p.business_name = '', (SELECT name FROM users WHERE id = issuer_id), '') AS user_name
+     FROM (${idSelect}) LEFT JOIN provider_profiles p ON p.user_id = issuer_id`,
+  ).map(row => ({id: row.issuerId, name: getIssuerName(row)}));
+}
+
+/** Lists the providers of the actor's agency who lack a billing field. The rule runs once per combination of present fields. */
+export function listIncompleteProviderIds(context) {
+  return selectRows(
+    context,
+    `SELECT p.business_name <> '' AS business_name, p.address <> '' AS address, p.iban <> '' AS iban,
+       p.chamber_of_commerce_no <> '' AS chamber_of_commerce_no, p.vat_no <> '' AS vat_no,
+       p.is_vat_liable AS vat_liable, json_group_array(u.id) AS ids_json
+     FROM users u CROSS JOIN provider_profiles p ON p.user_id = u.id
+     WHERE u.agency_id = @actorAgencyId AND u.role = 'provider' GROUP BY 1, 2, 3, 4, 5, 6`,
+  )
+    .filter(group => listMissingBillingFields(group).length > 0)
+    .flatMap(group => JSON.parse(group.idsJson));
 }

@@ -5,6 +5,7 @@ import {selectPage} from '../../database/pagination.js';
 import {selectRow, selectValues} from '../../database/statements.js';
 import {buildDraftHeader, DRAFT_KEY_CONDITION, loadDraft} from './drafts.js';
 import {listHolds} from './holds.js';
+import {listIssuerNames} from './parties.js';
 import {presentInvoice, presentInvoiceDetail} from './presentInvoice.js';
 import {buildOwnerPredicate} from './queries.js';
 import {buildSearchText, listSearchTerms} from './search.js';
@@ -65,30 +66,28 @@ function presentDraft(context, key) {
   return presentInvoice(context, draft, sum.isPartial ? sum.amountCents : null);
 }
 
-/** Lists "<term index>:<party id>" for each of `terms` and each party of the actor's drafts whose name contains it. */
+/** Returns, for each of `terms`, the JSON array of the parties of the actor's drafts whose name contains it. */
 function listTermMatches(context, terms) {
-  const listPartyIds = column =>
-    selectValues(
-      context,
-      `SELECT DISTINCT ${column} FROM unbilled_timesheets b WHERE ${buildUnbilledPredicate(context.actor)}`,
-    );
-  return [
-    ...listPartyIds('b.issuer_id').map(context.getIssuer),
-    ...listPartyIds('b.recipient_id').map(id =>
-      getVisibleRecipient(context, id),
+  const buildIdSelect = column =>
+    `SELECT DISTINCT ${column} FROM unbilled_timesheets b WHERE ${buildUnbilledPredicate(context.actor)}`;
+  const parties = [
+    ...listIssuerNames(context, buildIdSelect('b.issuer_id')),
+    ...selectValues(context, buildIdSelect('b.recipient_id')).map(id => ({
+      id,
+      name: getVisibleRecipient(context, id).details.name,
+    })),
+  ].map(({id, name}) => ({id, text: buildSearchText([name])}));
+  return terms.map(term =>
+    JSON.stringify(
+      parties.filter(({text}) => text.includes(term)).map(({id}) => id),
     ),
-  ].flatMap(({id, details}) => {
-    const text = buildSearchText([details.name]);
-    return terms.flatMap((term, index) =>
-      text.includes(term) ? `${index}:${id}` : [],
-    );
-  });
+  );
 }
 
 /** Lists drafts, latest week first. They have no issue date, so `from` and `to` compare with their week. */
 function selectDraftPage(context, filter) {
   const terms = listSearchTerms(filter.search);
-  const isSearch = terms.length > 0;
+  const matches = terms.length > 0 ? listTermMatches(context, terms) : [];
   const query = {
     select:
       'SELECT DISTINCT b.period_start, b.issuer_id, b.recipient_id FROM unbilled_timesheets b',
@@ -96,10 +95,11 @@ function selectDraftPage(context, filter) {
       buildUnbilledPredicate(context.actor),
       filter.from && "b.period_start >= date(@from, '-6 days')",
       filter.to && 'b.period_start <= @to',
-      isSearch &&
-        `NOT EXISTS (SELECT 1 FROM json_each(@terms) term
-           WHERE term.key || ':' || b.issuer_id NOT IN (SELECT value FROM json_each(@matches))
-             AND term.key || ':' || b.recipient_id NOT IN (SELECT value FROM json_each(@matches)))`,
+      ...matches.map(
+        (_, index) =>
+          `+b.issuer_id IN (SELECT value FROM json_each(@match${index}))
+           OR +b.recipient_id IN (SELECT value FROM json_each(@match${index}))`,
+      ),
     ],
     orderBy: {
       periodStart: 'b.period_start',
@@ -111,8 +111,7 @@ function selectDraftPage(context, filter) {
   };
   return selectPage(context, query, {
     ...filter,
-    terms: JSON.stringify(terms),
-    matches: JSON.stringify(isSearch ? listTermMatches(context, terms) : []),
+    ...Object.fromEntries(matches.map((ids, index) => [`match${index}`, ids])),
   });
 }
 

@@ -4,7 +4,8 @@ import {formatInstant} from '../../../domain/time.js';
 import {selectRow, selectRows} from '../../database/statements.js';
 import {createBillingContext} from './billingContext.js';
 import {DRAFT_KEY_COLUMNS} from './drafts.js';
-import {listDraftHolds} from './holds.js';
+import {listDraftHolds, listHolds} from './holds.js';
+import {listIncompleteProviderIds} from './parties.js';
 
 // An unfinished run without a commit for this long has been interrupted.
 const RUN_TIMEOUT_MS = 15_000;
@@ -17,11 +18,18 @@ export function previewRun(baseContext) {
     `SELECT b.issuer_id, b.recipient_id, sum(b.amount_cents) AS amount_cents FROM unbilled_timesheets b
      WHERE b.agency_id = @actorAgencyId GROUP BY ${DRAFT_KEY_COLUMNS}`,
   );
+  // Only these issuers can cause a hold, so the others are not loaded.
+  const issuerIds = new Set([
+    context.agency.id,
+    ...listIncompleteProviderIds(context),
+  ]);
   const ready = {count: 0, amountCents: 0};
   const held = {count: 0, amountCents: 0};
   const holdsByKey = new Map();
   for (const draft of drafts) {
-    const holds = listDraftHolds(context, draft);
+    const holds = issuerIds.has(draft.issuerId)
+      ? listDraftHolds(context, draft)
+      : listHolds(context.getRecipient(draft.recipientId));
     const totals = holds.length > 0 ? held : ready;
     totals.count += 1;
     totals.amountCents += draft.amountCents;

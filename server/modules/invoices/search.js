@@ -7,6 +7,8 @@ import {selectValues} from '../../database/statements.js';
 
 const TRIGRAM_LENGTH = 3;
 const MAX_MATCH_COUNT = 1500;
+const MATCH_SELECT =
+  'SELECT invoice_id FROM invoice_search WHERE invoice_search MATCH @query';
 
 function splitWords(text) {
   return normalizeSearchText(text).split(/\s+/).filter(Boolean);
@@ -22,14 +24,24 @@ export function listSearchTerms(search = '') {
 }
 
 /**
- * Returns the ids of the invoices that contain all `terms`, or null if there are too many
- * to sort. Such frequent terms fill a page quickly when the ledger is read in list order.
+ * Returns `{ids}` of the invoices that contain all `terms`. If those are too many to sort, it returns
+ * `{from, to}`, which encloses their issue dates in any time zone: such frequent terms fill a page
+ * quickly when that part of the ledger is read in list order.
  */
-export function findMatchingInvoiceIds(context, terms) {
+export function findMatches(context, terms) {
+  const query = terms.map(term => `"${term.replaceAll('"', '""')}"`).join(' ');
   const ids = selectValues(
     context,
-    `SELECT invoice_id FROM invoice_search WHERE invoice_search MATCH @query LIMIT ${MAX_MATCH_COUNT}`,
-    {query: terms.map(term => `"${term.replaceAll('"', '""')}"`).join(' ')},
+    `${MATCH_SELECT} ORDER BY rowid LIMIT ${MAX_MATCH_COUNT}`,
+    {query},
   );
-  return ids.length < MAX_MATCH_COUNT ? ids : null;
+  if (ids.length < MAX_MATCH_COUNT) {
+    return {ids};
+  }
+  return selectRow(
+    context,
+    `SELECT date(min(issue_date), '-1 day') AS "from", date(max(issue_date), '+1 day') AS "to" FROM invoices
+     WHERE id IN (@firstId, (${MATCH_SELECT} ORDER BY rowid DESC LIMIT 1))`,
+    {query, firstId: ids[0]},
+  );
 }

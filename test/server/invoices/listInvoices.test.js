@@ -196,7 +196,7 @@ test('search for a very frequent term gives the same result', async t => {
   );
   fixture.database
     .exec(`WITH RECURSIVE counter (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM counter LIMIT 2000)
-    INSERT INTO invoice_search SELECT n, '  alderbrook' FROM counter`);
+    INSERT INTO invoice_search SELECT id, search_text FROM counter, invoices`);
 
   assert.deepEqual(
     await listInvoiceTotals(fixture.provider, 'search=alderbrook'),
