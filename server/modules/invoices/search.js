@@ -3,7 +3,7 @@
  * follow two spaces, so a shorter term, padded to a trigram, matches the start of a word.
  */
 import {normalizeSearchText} from '../../../domain/text.js';
-import {selectValues} from '../../database/statements.js';
+import {selectRow, selectValues} from '../../database/statements.js';
 
 const TRIGRAM_LENGTH = 3;
 const MAX_MATCH_COUNT = 1500;
