@@ -2,6 +2,7 @@ import {createProvider} from '../dev/builders.js';
 import {createApprovedTimesheet} from '../test/support/fixture.js';
 import {
   createIssuedInvoice,
+  listInvoices,
   listInvoiceTotals,
 } from '../test/support/invoices.js';
 import {findButton, findField, findText, openApp} from './support/actions.js';
@@ -229,4 +230,32 @@ test('a pending provider is told when invoices will appear', async ({
     findText(page, 'after your agency has approved your account'),
   ).toBeVisible();
   await checkScreen(page, 'invoices-pending');
+});
+
+test('a paid fee invoice that is credited without a reissue is refunded', async ({
+  page,
+  fixture,
+}) => {
+  const {coordinator} = fixture;
+  await coordinator.patch('/agency', {feePerHour: '2.50'});
+  await createIssuedInvoice(fixture, {date: '2026-11-10'});
+  const [{id}] = await listInvoices(coordinator, 'search=northgate');
+  await coordinator.put(`/invoices/${id}/payment`, {paidOn: '2026-11-10'});
+  await openApp(page, fixture, coordinator, `/invoices/${id}`);
+  await expect(findText(page, 'VAT 21%')).toBeVisible();
+  await checkScreen(page, 'invoice-fee');
+
+  await findButton(page, 'Correct invoice').click();
+  await findField(page, 'Reason').fill('The first week is free');
+  await findButton(page, 'Issue credit invoice').click();
+  await expect(findText(page, 'Step 2 of 2')).toBeVisible();
+  await checkScreen(page, 'invoice-fee-reissue');
+  await findButton(page, 'Finish without reissuing').click();
+  await expect(findButton(page, 'Reissue invoice')).toBeVisible();
+  await page.getByRole('button', {name: /^Credit invoice.*is free/}).click();
+  await findButton(page, 'Mark as refunded').click();
+  await findButton(page, 'Save').click();
+  await expect(findText(page, 'Refunded Tue 10 Nov')).toBeVisible();
+  await findText(page, 'Original invoice').scrollIntoViewIfNeeded();
+  await checkScreen(page, 'invoice-refunded');
 });

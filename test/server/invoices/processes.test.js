@@ -1,51 +1,60 @@
 import assert from 'node:assert/strict';
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
 import {test} from 'node:test';
 import {formatInvoiceNumber} from '../../../domain/billing.js';
-import {addDays} from '../../../domain/dates.js';
-import {createApprovedTimesheet, startFixture} from '../../support/fixture.js';
-import {listInvoices} from '../../support/invoices.js';
-import {startServerProcess} from '../../support/serverProcess.js';
+import {getRelativeDate, startFileFixture} from '../../support/fileFixture.js';
+import {createApprovedTimesheet} from '../../support/fixture.js';
+import {waitUntil} from '../../support/waitUntil.js';
 
-const DRAFT_COUNT = 80;
+const DRAFT_COUNT = 100;
+
+/** Saves one draft per week. The weeks are in the future, so the processes' weekly run skips them. */
+async function startWithDrafts(testContext) {
+  const fixture = await startFileFixture(testContext);
+  for (let week = 1; week <= DRAFT_COUNT; week += 1) {
+    await createApprovedTimesheet(fixture, {date: getRelativeDate(7 * week)});
+  }
+  await fixture.saveFile();
+  const startRun = serverProcess =>
+    serverProcess.connectAccount(fixture.coordinator).post('/invoice-runs');
+  return {...fixture, startRun};
+}
+
+function assertOneInvoicePerWeek({queryFile}) {
+  assert.deepEqual(
+    queryFile(
+      'SELECT group_concat(number) AS number FROM invoices GROUP BY period_start ORDER BY period_start',
+    ),
+    Array.from({length: DRAFT_COUNT}, (_, index) => ({
+      number: formatInvoiceNumber(1, index + 1),
+    })),
+  );
+}
 
 test('simultaneous runs in two processes issue each draft once, without a gap', async t => {
-  // The processes use the system clock; future weeks keep their weekly run from taking part.
-  const now = new Date().toISOString();
-  const fixture = await startFixture(t, {now});
-  for (let week = 1; week <= DRAFT_COUNT; week += 1) {
-    await createApprovedTimesheet(fixture, {date: addDays(now, 7 * week)});
-  }
-  const directory = await mkdtemp(join(tmpdir(), 'curashift-invoices-'));
-  const databasePath = join(directory, 'curashift.db');
-  await fixture.database.backup(databasePath);
-  const servers = [];
-  t.after(async () => {
-    await Promise.all(servers.map(server => server.stop()));
-    await rm(directory, {recursive: true});
-  });
-  servers.push(await startServerProcess(databasePath));
-  servers.push(await startServerProcess(databasePath));
-  const coordinators = servers.map(server =>
-    server.connectAccount(fixture.coordinator),
-  );
-
-  const [first, second] = await Promise.all(
-    coordinators.map(coordinator => coordinator.post('/invoice-runs')),
-  );
+  const fixture = await startWithDrafts(t);
+  const processes = [
+    await fixture.startProcess(),
+    await fixture.startProcess(),
+  ];
+  const [first, second] = await Promise.all(processes.map(fixture.startRun));
 
   assert.equal(first.issuedCount + second.issuedCount, DRAFT_COUNT);
-  const invoices = await listInvoices(coordinators[0], 'limit=200');
-  assert.equal(
-    new Set(invoices.map(invoice => invoice.periodStart)).size,
-    DRAFT_COUNT,
-  );
-  assert.deepEqual(
-    invoices.map(invoice => invoice.number).sort(),
-    Array.from({length: DRAFT_COUNT}, (_, index) =>
-      formatInvoiceNumber(1, index + 1),
-    ),
-  );
+  assertOneInvoicePerWeek(fixture);
+});
+
+test('the run after a killed run issues exactly the remaining drafts', async t => {
+  const fixture = await startWithDrafts(t);
+  const countInvoices = () =>
+    fixture.queryFile('SELECT id FROM invoices').length;
+  const killedProcess = await fixture.startProcess();
+  const killedRun = Promise.allSettled([fixture.startRun(killedProcess)]);
+  await waitUntil(countInvoices);
+  await killedProcess.stop('SIGKILL');
+  await killedRun;
+  const remainingCount = DRAFT_COUNT - countInvoices();
+  t.diagnostic(`remainingCount=${remainingCount}`);
+
+  const {issuedCount} = await fixture.startRun(await fixture.startProcess());
+  assert.equal(issuedCount, remainingCount);
+  assertOneInvoicePerWeek(fixture);
 });

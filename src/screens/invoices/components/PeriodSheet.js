@@ -1,9 +1,6 @@
 import {useState} from 'react';
 import Button from '~components/Common/Button';
-import Chip from '~components/Common/Chip';
-import Column from '~components/Common/Column';
-import DateInput from '~components/Common/DateInput';
-import Row from '~components/Common/Row';
+import DateRangeInput from '~components/Common/DateRangeInput';
 import Sheet from '~components/Common/Sheet';
 import Text from '~components/Common/Text';
 import {useToday} from '~context/SessionContext';
@@ -35,31 +32,13 @@ const PeriodSheet = ({period, onChange, onClose}) => {
           onPress={() => applyPeriod(dates)}
         />
       }>
-      <Row isWrapping role="radiogroup" aria-label="Period">
-        {presets.map(preset => (
-          <Chip
-            key={preset.label}
-            role="radio"
-            label={preset.label}
-            isSelected={preset.from === dates.from && preset.to === dates.to}
-            onPress={() => applyPeriod(preset)}
-          />
-        ))}
-      </Row>
-      <Row align="flex-start">
-        {Object.entries(DATE_LABELS).map(([name, label]) => (
-          <Column key={name} gap="xs" isFlexible>
-            <Text variant="label">{label}</Text>
-            <DateInput
-              label={label}
-              placeholder="Any date"
-              value={dates[name] ?? ''}
-              hasError={isReversed}
-              onChange={date => setDates({...dates, [name]: date || undefined})}
-            />
-          </Column>
-        ))}
-      </Row>
+      <DateRangeInput
+        value={dates}
+        onChange={setDates}
+        presets={presets}
+        onPresetPress={applyPeriod}
+        labels={DATE_LABELS}
+      />
       {isReversed && (
         <Text variant="meta" color="danger" role="alert">
           The last date cannot be before the first.

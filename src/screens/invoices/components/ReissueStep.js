@@ -101,7 +101,7 @@ const ReissueStep = ({invoice, onFinish}) => {
         onPress={() => onFinish(invoice.id)}
       />
       <Text variant="meta" isCentered>
-        No run invoices credited hours again. You can still reissue later.
+        These hours then stay unbilled, unless you reissue later.
       </Text>
     </FormScreen>
   );
