@@ -6,6 +6,7 @@ import {
 import {createApprovedTimesheet} from '../test/support/fixture.js';
 import {findButton, findField, findText, openApp} from './support/actions.js';
 import {checkScreen} from './support/checkScreen.js';
+import {chooseOption} from './support/requests.js';
 import {expect, test} from './support/test.js';
 
 const openContact = (page, fixture, {id}) =>
@@ -210,8 +211,7 @@ test('a coordinator requests care for a client without a login', async ({
   });
   await openContact(page, fixture, client);
   await findButton(page, 'Request for them').click();
-  await page.getByRole('button', {name: /^Qualification/}).click();
-  await page.getByRole('radio', {name: /^Nurse/}).click();
+  await chooseOption(page, 'Qualification', /^Nurse/);
   await findButton(page, 'Send request').click();
   await expect(findButton(page, 'Send request')).toHaveCount(0);
 

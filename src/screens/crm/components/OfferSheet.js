@@ -14,7 +14,7 @@ import {describeService, formatUnitPath} from '~domain/labels';
 import {formatTimeRange} from '~domain/time';
 import {useOfferService, useServices} from '~hooks/useServices';
 import {formatRate} from '~utils/format';
-import {QUALIFICATION_ICON} from '~utils/icons';
+import {LEVEL_ICONS, QUALIFICATION_ICON} from '~utils/icons';
 import {getContactName} from '../contactLabels';
 
 /**
@@ -68,6 +68,9 @@ const OfferSheet = ({contact, onOffer, onClose}) => {
       <Row isWrapping>
         <Tag icon={QUALIFICATION_ICON} label={service.qualification} />
         <Tag label={formatRate(service.rate)} />
+        {service.locationId ? (
+          <Tag icon={LEVEL_ICONS.institution} label={service.institutionName} />
+        ) : null}
         {service.city ? (
           <Tag icon="map-marker-outline" label={service.city} />
         ) : null}
