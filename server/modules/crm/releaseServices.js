@@ -1,5 +1,7 @@
 /** The effects on services of blocking a contact and of removing a qualification. */
+import {LIMITS} from '../../../domain/constants.js';
 import {formatCount} from '../../../domain/text.js';
+import {HOUR_MS} from '../../../domain/time.js';
 import {selectRow, selectRows} from '../../database/statements.js';
 import {announceRequest, notifyProviders} from '../requests/notifications.js';
 import {applyCancellation} from '../services/cancelService.js';
@@ -13,8 +15,10 @@ import {
 // Providers read this reason, so it does not reveal the block.
 const CANCEL_REASON = 'Cancelled by the agency.';
 
-const UPCOMING =
-  "s.starts_at > @now AND s.status IN ('open', 'offered', 'assigned')";
+// An unfilled service can be claimed until its end. The lower bound on starts_at gives an index range.
+const UPCOMING = `s.status IN ('open', 'offered', 'assigned')
+  AND s.starts_at > @now - ${LIMITS.serviceHours * HOUR_MS}
+  AND iif(s.status = 'assigned', s.starts_at, s.ends_at) > @now`;
 
 /** For each contact type, the condition of the services that a block reopens or cancels. */
 const RELEASE_CONDITIONS = {

@@ -148,6 +148,16 @@ for (const [contactKey, requesterKey, unitKey] of [
   });
 }
 
+test('blockContact cancels an open service that has started', async t => {
+  const {client, coordinator, setClock} = await startFixture(t);
+  const services = await requestServices(client, null, {date: '2026-11-09'});
+  await setClock('2026-11-09T08:00');
+
+  await coordinator.post(buildContactPath(client, 'block'));
+
+  assert.deepEqual(await listStatuses(coordinator, services), ['cancelled']);
+});
+
 test('unblockContact returns a pending contact to pending, also after repeated calls', async t => {
   const {coordinator} = await startFixture(t);
   const provider = await createProvider(coordinator, {isApproved: false});

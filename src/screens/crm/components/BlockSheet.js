@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import ConfirmSheet from '~components/Common/ConfirmSheet';
 import ListRow from '~components/Common/ListRow';
+import MutationSheet from '~components/Form/MutationSheet';
 import {formatCount} from '~domain/text';
 import {useBlockContact, useContact} from '~hooks/useContacts';
 import {getContactName} from '../contactLabels';
@@ -46,18 +46,14 @@ const BlockSheet = ({contact, onClose}) => {
   const block = useBlockContact();
   const name = getContactName(contact);
   return (
-    <ConfirmSheet
+    <MutationSheet
       title={`Block ${name}?`}
       confirmLabel="Block"
       isDestructive
-      isPending={block.isPending}
-      onClose={onClose}
-      onConfirm={() =>
-        block.submit(contact, {
-          successMessage: `${name} is blocked.`,
-          onSuccess: onClose,
-        })
-      }>
+      mutation={block}
+      variables={contact}
+      successMessage={`${name} is blocked.`}
+      onClose={onClose}>
       <View>
         <ListRow
           icon="calendar-remove-outline"
@@ -78,7 +74,7 @@ const BlockSheet = ({contact, onClose}) => {
           }
         />
       </View>
-    </ConfirmSheet>
+    </MutationSheet>
   );
 };
 

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import Button from '~components/Common/Button';
-import ConfirmSheet from '~components/Common/ConfirmSheet';
 import IconButton from '~components/Common/IconButton';
 import ListCard from '~components/Common/ListCard';
 import ListRow from '~components/Common/ListRow';
 import Section from '~components/Common/Section';
 import FormSheet from '~components/Form/FormSheet';
+import MutationSheet from '~components/Form/MutationSheet';
 import TextField from '~components/Form/TextField';
 import NextPageButton from '~components/Layout/NextPageButton';
 import QueryView from '~components/Layout/QueryView';
@@ -44,19 +44,15 @@ const NewNoteSheet = ({contactId, onClose}) => {
 const DeletionSheet = ({note, onClose}) => {
   const deletion = useDeleteNote();
   return (
-    <ConfirmSheet
+    <MutationSheet
       title="Delete this note?"
       message="It is deleted for all coordinators, and cannot be restored."
       confirmLabel="Delete"
       isDestructive
-      isPending={deletion.isPending}
+      mutation={deletion}
+      variables={note}
+      successMessage="The note is deleted."
       onClose={onClose}
-      onConfirm={() =>
-        deletion.submit(note, {
-          successMessage: 'The note is deleted.',
-          onSuccess: onClose,
-        })
-      }
     />
   );
 };

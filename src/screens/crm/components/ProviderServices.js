@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import Button from '~components/Common/Button';
-import ConfirmSheet from '~components/Common/ConfirmSheet';
 import Pill from '~components/Common/Pill';
+import MutationSheet from '~components/Form/MutationSheet';
 import {useNow} from '~context/SessionContext';
 import {describeService} from '~domain/labels';
 import {canSubmitHours} from '~domain/serviceStatus';
@@ -13,21 +13,14 @@ import ServiceSection from './ServiceSection';
 const AcceptanceSheet = ({service, providerName, onClose}) => {
   const acceptance = useAcceptOffer();
   return (
-    <ConfirmSheet
+    <MutationSheet
       title={`Accept for ${providerName}?`}
       message={`${describeService(service)}\n\nAccept only what they have agreed to. The service is assigned to them, and its history names you.`}
       confirmLabel="Accept"
-      isPending={acceptance.isPending}
+      mutation={acceptance}
+      variables={{id: service.id, version: service.version}}
+      successMessage={`The service is assigned to ${providerName}.`}
       onClose={onClose}
-      onConfirm={() =>
-        acceptance.submit(
-          {id: service.id, version: service.version},
-          {
-            successMessage: `The service is assigned to ${providerName}.`,
-            onSuccess: onClose,
-          },
-        )
-      }
     />
   );
 };

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import Button from '~components/Common/Button';
-import ConfirmSheet from '~components/Common/ConfirmSheet';
 import IconButton from '~components/Common/IconButton';
 import ListCard from '~components/Common/ListCard';
 import ListRow from '~components/Common/ListRow';
 import OptionSheet from '~components/Common/OptionSheet';
 import Section from '~components/Common/Section';
+import MutationSheet from '~components/Form/MutationSheet';
 import {useAgency} from '~hooks/useAgency';
 import {
   useConfirmQualification,
@@ -28,19 +28,15 @@ const DECLARED_ROW = {
 const RemovalSheet = ({provider, qualification, onClose}) => {
   const removal = useRemoveQualification();
   return (
-    <ConfirmSheet
+    <MutationSheet
       title={`Remove ${qualification}?`}
       message={`${getContactName(provider)} can no longer claim or accept services that need it, and such offers reopen. Services that are already assigned stay.`}
       confirmLabel="Remove"
       isDestructive
-      isPending={removal.isPending}
+      mutation={removal}
+      variables={{id: provider.id, qualification}}
+      successMessage={`${qualification} is removed.`}
       onClose={onClose}
-      onConfirm={() =>
-        removal.submit(
-          {id: provider.id, qualification},
-          {successMessage: `${qualification} is removed.`, onSuccess: onClose},
-        )
-      }
     />
   );
 };

@@ -1,4 +1,4 @@
-import ConfirmSheet from '~components/Common/ConfirmSheet';
+import MutationSheet from '~components/Form/MutationSheet';
 import {useUnblockContact} from '~hooks/useContacts';
 import {getContactName} from '../contactLabels';
 
@@ -23,18 +23,14 @@ const UnblockSheet = ({contact, onClose}) => {
   const unblock = useUnblockContact();
   const name = getContactName(contact);
   return (
-    <ConfirmSheet
+    <MutationSheet
       title={`Unblock ${name}?`}
       message={describeUnblock(contact)}
       confirmLabel="Unblock"
-      isPending={unblock.isPending}
+      mutation={unblock}
+      variables={contact}
+      successMessage={`${name} is unblocked.`}
       onClose={onClose}
-      onConfirm={() =>
-        unblock.submit(contact, {
-          successMessage: `${name} is unblocked.`,
-          onSuccess: onClose,
-        })
-      }
     />
   );
 };
