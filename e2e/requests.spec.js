@@ -121,6 +121,23 @@ test('Cancel and copy replaces a series with a changed one on the same dates', a
   await expect(findText(page, '6 services · €1,920.00')).toBeVisible();
 });
 
+test('a request that ended without anyone is listed under Unfilled', async ({
+  page,
+  fixture,
+}) => {
+  await requestServices(fixture.admin, fixture.departmentB, {
+    date: '2026-11-09',
+  });
+  await fixture.setClock('2026-11-09T15:00');
+  await openApp(page, fixture, fixture.admin);
+  await expect(findText(page, 'No open requests')).toBeVisible();
+
+  await page.getByRole('tab', {name: 'Unfilled 1'}).click();
+  await page.getByRole('button', {name: 'Hospice'}).click();
+
+  await expect(findButton(page, 'Nobody Unfilled')).toBeVisible();
+});
+
 test('a client sees who is coming and when', async ({page, fixture}) => {
   const [service] = await requestServices(fixture.client, null, {
     date: '2026-11-10',

@@ -1,4 +1,5 @@
 /** Notifications about a request. A user gets one per action, however many services it touches. */
+import {groupBy} from '../../../domain/groupBy.js';
 import {describeService} from '../../../domain/labels.js';
 import {formatCount} from '../../../domain/text.js';
 import {DAY_MS} from '../../../domain/time.js';
@@ -30,12 +31,10 @@ function notifyAboutServices(context, userIds, services, notification) {
 
 /** Notifies each provider who is assigned to or offered any of `services`. `formatTitle` takes their count of services. */
 export function notifyProviders(context, services, formatTitle) {
-  for (const providerId of new Set(
-    services.map(getProviderId).filter(Boolean),
+  for (const [providerId, ownServices] of groupBy(
+    services.filter(getProviderId),
+    getProviderId,
   )) {
-    const ownServices = services.filter(
-      service => getProviderId(service) === providerId,
-    );
     notifyAboutServices(context, [providerId], ownServices, {
       title: formatTitle(ownServices.length),
       // A provider can no longer open an offer once it has been cancelled or has expired.

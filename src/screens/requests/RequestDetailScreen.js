@@ -8,6 +8,7 @@ import PagedList from '~components/Layout/PagedList';
 import {getReadableData} from '~components/Layout/QueryView';
 import Screen from '~components/Layout/Screen';
 import {useUser} from '~context/SessionContext';
+import {groupBy} from '~domain/groupBy';
 import {useRequest} from '~hooks/useRequests';
 import {useServices} from '~hooks/useServices';
 import CancellationSheet from './components/CancellationSheet';
@@ -16,10 +17,10 @@ import RequestDateCard from './components/RequestDateCard';
 import RequestFacts from './components/RequestFacts';
 
 function groupByDate(services = []) {
-  return [...new Set(services.map(({date}) => date))].map(date => ({
-    id: date,
-    services: services.filter(service => service.date === date),
-  }));
+  return Array.from(
+    groupBy(services, ({date}) => date),
+    ([id, group]) => ({id, services: group}),
+  );
 }
 
 /** One request, with its services by date. Params: id. */

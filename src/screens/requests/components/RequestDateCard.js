@@ -3,7 +3,6 @@ import {StyleSheet} from 'react-native';
 import Avatar from '~components/Common/Avatar';
 import Button from '~components/Common/Button';
 import IconButton from '~components/Common/IconButton';
-import IconTile from '~components/Common/IconTile';
 import ListCard from '~components/Common/ListCard';
 import ListRow from '~components/Common/ListRow';
 import Pill from '~components/Common/Pill';
@@ -20,15 +19,13 @@ function describePosition(service, now) {
     const name = service.providerName || ROLE_LABELS.provider;
     return {title: name, leading: <Avatar name={name} />};
   }
-  const isAwaited =
-    service.status === 'open' && Date.parse(service.endsAt) > now;
+  if (service.status === 'open' && Date.parse(service.endsAt) > now) {
+    return {title: 'Nobody yet', icon: 'account-search-outline'};
+  }
   return {
-    title: isAwaited ? 'Nobody yet' : 'Nobody',
-    leading: (
-      <IconTile
-        icon={isAwaited ? 'account-search-outline' : 'account-off-outline'}
-      />
-    ),
+    title: 'Nobody',
+    icon: 'account-off-outline',
+    ...(service.status === 'open' && {trailing: <Pill status="unfilled" />}),
   };
 }
 
@@ -64,8 +61,8 @@ const RequestDateCard = ({date, services, onCancel}) => {
       {services.map((service, index) => (
         <ListRow
           key={service.id}
-          {...describePosition(service, now)}
           trailing={<Pill status={service.status} />}
+          {...describePosition(service, now)}
           onPress={() => navigation.navigate('ServiceDetail', {id: service.id})}
           action={
             isCancellable(service) &&

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import Button from '~components/Common/Button';
-import ConfirmSheet from '~components/Common/ConfirmSheet';
 import ListCard from '~components/Common/ListCard';
 import ListRow from '~components/Common/ListRow';
+import MutationSheet from '~components/Form/MutationSheet';
 import {useUser} from '~context/SessionContext';
 import {formatMoney} from '~domain/money';
 import {formatCount} from '~domain/text';
@@ -76,18 +76,14 @@ const RequestFacts = ({request, canChange, onCancelAndCopy}) => {
         <NotesSheet request={request} onClose={closeSheet} />
       )}
       {openSheet === 'takeOver' && (
-        <ConfirmSheet
+        <MutationSheet
           title="Take over this request?"
           message={`You become its requester: you get its messages, and you can edit its notes or cancel it. ${requesterName} is told.`}
           confirmLabel="Take over"
-          isPending={takeOver.isPending}
+          mutation={takeOver}
+          variables={request}
+          successMessage="The request is yours now."
           onClose={closeSheet}
-          onConfirm={() =>
-            takeOver.submit(request, {
-              successMessage: 'The request is yours now.',
-              onSuccess: closeSheet,
-            })
-          }
         />
       )}
     </>
