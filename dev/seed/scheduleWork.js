@@ -17,7 +17,7 @@ import {TIME_ZONE} from '../logins.js';
 const DAY = {start: '07:00', end: '15:00'};
 const EVENING = {start: '15:00', end: '23:00'};
 const NIGHT = {start: '23:00', end: '07:00'};
-const WEEK_OFFSETS = [-3, -2, -1, 0, 1, 2];
+const WEEK_OFFSETS = [-6, -5, -4, -3, -2, -1, 0, 1, 2];
 
 /** The requests of every week. `workers` fill the positions in order. */
 function listWeeklyRequests(data) {
@@ -98,7 +98,7 @@ function listWeeklyRequests(data) {
   ];
 }
 
-/** Adds six weeks of requests, claims, hours and invoice runs around `now` to `timeline`. */
+/** Adds nine weeks of requests, claims, hours and invoice runs around `now` to `timeline`. */
 export function scheduleWeeklyWork(timeline, data, now) {
   const {from: currentMonday} = getPeriod(getLocalDate(now, TIME_ZONE), 'week');
   let serviceCount = 0;
@@ -113,14 +113,12 @@ export function scheduleWeeklyWork(timeline, data, now) {
     });
   }
 
-  async function requestWeek(monday) {
-    for (const {
-      requester,
-      unit,
-      weekdays,
-      workers,
-      ...fields
-    } of listWeeklyRequests(data)) {
+  async function requestWeek(monday, weekOffset) {
+    // Earlier weeks leave some requests out, so that weekly amounts differ.
+    const requests = listWeeklyRequests(data).filter(
+      (_, index) => weekOffset >= -1 || (index - weekOffset) % 3 !== 0,
+    );
+    for (const {requester, unit, weekdays, workers, ...fields} of requests) {
       const repeat = {weekdays, until: addDays(monday, 6)};
       const services = await requestServices(requester, unit, {
         ...fields,
@@ -151,7 +149,8 @@ export function scheduleWeeklyWork(timeline, data, now) {
     const {items: unpaidInvoices} = await coordinator.get(
       '/invoices?status=issued',
     );
-    for (const invoice of unpaidInvoices.slice(3)) {
+    // The two oldest stay unpaid and become overdue.
+    for (const invoice of unpaidInvoices.slice(0, -2)) {
       await coordinator.put(`/invoices/${invoice.id}/payment`, {
         paidOn: addDays(invoice.issuedAt, 5),
       });
@@ -164,7 +163,7 @@ export function scheduleWeeklyWork(timeline, data, now) {
     const weekStart = resolveInstant(monday, '00:00', TIME_ZONE);
     timeline.addAction(
       Math.min(weekStart - 8 * HOUR_MS, now - 5 * HOUR_MS),
-      () => requestWeek(monday),
+      () => requestWeek(monday, weekOffset),
     );
     timeline.addAction(
       resolveInstant(addDays(monday, 10), '04:00', TIME_ZONE),

@@ -6,8 +6,8 @@ import {createTimeline} from './createTimeline.js';
 import {createUnits} from './createUnits.js';
 import {scheduleWaitingWork, scheduleWeeklyWork} from './scheduleWork.js';
 
-// Before the first request, and within the lifetime of an unused session.
-const HISTORY_DAYS = 29;
+// The accounts are created before the first week of requests.
+const HISTORY_DAYS = 51;
 
 /** Fills the empty database of `instance` through the real routes, with sample data dated relative to the instant `now`. */
 export async function seedDatabase(instance, now) {

@@ -1,16 +1,5 @@
 import {listUserIdsInScope} from '../../core/scope.js';
-import {selectValues} from '../../database/statements.js';
-import {buildQualifiedPredicate} from '../services/queries.js';
-
-function listQualifiedProviderIds(context, parameters) {
-  return selectValues(
-    context,
-    `SELECT u.id FROM users u
-     WHERE u.agency_id = @agencyId AND u.role = 'provider' AND u.status = 'active'
-       AND ${buildQualifiedPredicate('u.id', '@qualification')}`,
-    parameters,
-  );
-}
+import {listQualifiedProviderIds} from '../candidates/availability.js';
 
 /** Returns a Map from user id to the Set of topics that `signals` (see queueSignal) address to that user. */
 export function resolveAudience(context, signals) {

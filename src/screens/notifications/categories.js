@@ -1,7 +1,7 @@
 /** The notification categories. `description` is for providers, `requesterDescription` for the other roles, who get no category without one. */
 export const CATEGORIES = {
   offers: {
-    icon: 'email-heart-outline',
+    icon: 'email-outline',
     label: 'Offers',
     description: 'A service is offered to you',
   },
