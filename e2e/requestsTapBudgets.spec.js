@@ -1,6 +1,7 @@
 import {requestServices} from '../dev/builders.js';
 import {findButton, findText, openApp} from './support/actions.js';
 import {chooseOption, findOption, findSendButton} from './support/requests.js';
+import {startTapCounter} from './support/startTapCounter.js';
 import {expect, test} from './support/test.js';
 
 const chooseHospice = page => chooseOption(page, 'Where', 'Hospice');
@@ -81,21 +82,14 @@ for (const {
       workerCount: 2,
     });
     await openApp(page, fixture, admin);
-    await page.evaluate(() => {
-      window.tapCount = 0;
-      document.addEventListener(
-        'pointerdown',
-        () => (window.tapCount += 1),
-        true,
-      );
-    });
+    const getTapCount = await startTapCounter(page);
 
     await findButton(page, 'New request').click();
     await fillForm(page);
     await findSendButton(page).click();
 
     await expect(findText(page, /services? requested\./)).toBeVisible();
-    const tapCount = await page.evaluate(() => window.tapCount);
+    const tapCount = await getTapCount();
     expect(tapCount).toBeGreaterThanOrEqual(3);
     expect(tapCount).toBeLessThanOrEqual(maxTapCount);
     const {items} = await admin.get('/services?to=2026-12-31');
