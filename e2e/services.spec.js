@@ -119,7 +119,7 @@ test('open services are filtered by dates, place and qualification', async ({
 
   await findButton(page, 'Dates').click();
   await checkScreen(page, 'open-services-dates');
-  await findButton(page, 'Next week').click();
+  await page.getByRole('radio', {name: 'Next week'}).click();
   await expect(cards).toHaveText([/Location follows/]);
 
   await findButton(page, 'Dates: Next week').click();

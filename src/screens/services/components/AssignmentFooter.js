@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import Button from '~components/Common/Button';
-import ConfirmSheet from '~components/Common/ConfirmSheet';
 import OfflineHint from '~components/Common/OfflineHint';
 import Row from '~components/Common/Row';
 import Text from '~components/Common/Text';
+import MutationSheet from '~components/Form/MutationSheet';
 import Footer from '~components/Layout/Footer';
 import {useNow} from '~context/SessionContext';
 import {canSubmitHours} from '~domain/serviceStatus';
@@ -19,17 +19,6 @@ const UpcomingActions = ({service}) => {
   const goBack = useGoBack();
   const withdraw = useWithdrawFromService();
   const [isConfirming, setIsConfirming] = useState(false);
-  const closeSheet = () => setIsConfirming(false);
-
-  const confirmWithdrawal = () =>
-    withdraw.submit(service, {
-      successMessage: 'You withdrew from the service.',
-      onSuccess: () => {
-        closeSheet();
-        goBack();
-      },
-    });
-
   return (
     <>
       <OfflineHint />
@@ -43,15 +32,17 @@ const UpcomingActions = ({service}) => {
         <CalendarButton service={service} isFlexible />
       </Row>
       {isConfirming && (
-        <ConfirmSheet
+        <MutationSheet
           title="Withdraw from this service?"
           message="It opens to other providers, and the requester and the agency are told. You do not have to give a reason. If you added it to your calendar, remove it there too."
           dismissLabel="Keep it"
           confirmLabel="Withdraw"
           isDestructive
-          isPending={withdraw.isPending}
-          onConfirm={confirmWithdrawal}
-          onClose={closeSheet}
+          mutation={withdraw}
+          variables={service}
+          successMessage="You withdrew from the service."
+          onSuccess={goBack}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

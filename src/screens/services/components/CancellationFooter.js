@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import Button from '~components/Common/Button';
-import ConfirmSheet from '~components/Common/ConfirmSheet';
 import OfflineHint from '~components/Common/OfflineHint';
 import Text from '~components/Common/Text';
+import MutationSheet from '~components/Form/MutationSheet';
 import ReasonSheet from '~components/Form/ReasonSheet';
 import Footer from '~components/Layout/Footer';
 import {useNow, useUser} from '~context/SessionContext';
@@ -87,20 +87,13 @@ const TakeOverAction = ({service}) => {
       }
       isDisabled={!service.isRequestInScope}
       renderSheet={closeSheet => (
-        <ConfirmSheet
+        <MutationSheet
           title="Take over this request?"
           message={`You replace ${requester} as the requester on all its dates. You then get its notifications and can cancel.`}
           confirmLabel="Take over"
-          isPending={takeOver.isPending}
-          onConfirm={() =>
-            takeOver.submit(
-              {id: service.requestId},
-              {
-                successMessage: 'The request is now yours.',
-                onSuccess: closeSheet,
-              },
-            )
-          }
+          mutation={takeOver}
+          variables={{id: service.requestId}}
+          successMessage="The request is now yours."
           onClose={closeSheet}
         />
       )}
@@ -115,20 +108,13 @@ const RestoreAction = ({service}) => {
     <SheetFooter
       label="Restore"
       renderSheet={closeSheet => (
-        <ConfirmSheet
+        <MutationSheet
           title="Restore this service?"
           message={`It is assigned to ${formatProviderName(service)} again, who can then submit the hours worked. The requester is told.`}
           confirmLabel="Restore"
-          isPending={restore.isPending}
-          onConfirm={() =>
-            restore.submit(
-              {id, version},
-              {
-                successMessage: 'The service is restored.',
-                onSuccess: closeSheet,
-              },
-            )
-          }
+          mutation={restore}
+          variables={{id, version}}
+          successMessage="The service is restored."
           onClose={closeSheet}
         />
       )}

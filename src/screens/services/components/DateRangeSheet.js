@@ -1,19 +1,9 @@
 import {useState} from 'react';
-import Chip from '~components/Common/Chip';
-import Column from '~components/Common/Column';
-import DateInput from '~components/Common/DateInput';
-import Row from '~components/Common/Row';
+import DateRangeInput from '~components/Common/DateRangeInput';
 import Text from '~components/Common/Text';
 import {useToday} from '~context/SessionContext';
 import {listDatePresets} from '../dateFilter';
 import FilterSheet from './FilterSheet';
-
-const BoundInput = props => (
-  <Column gap="xs" isFlexible>
-    <Text variant="label">{props.label}</Text>
-    <DateInput placeholder="Any date" {...props} />
-  </Column>
-);
 
 /**
  * Picks a date range, from presets or by its ends.
@@ -22,11 +12,12 @@ const BoundInput = props => (
  */
 const DateRangeSheet = ({filter, onChange, onClose}) => {
   const today = useToday();
-  const [{from, to}, setRange] = useState(filter);
+  const [range, setRange] = useState(filter);
+  const isReversed = range.from > range.to;
 
-  const applyRange = range => {
+  const applyRange = ({from, to}) => {
     onClose();
-    onChange({from: range.from || undefined, to: range.to || undefined});
+    onChange({from, to});
   };
 
   return (
@@ -34,33 +25,20 @@ const DateRangeSheet = ({filter, onChange, onClose}) => {
       title="Dates"
       onClose={onClose}
       onClear={() => applyRange({})}
-      onApply={() =>
-        applyRange(to && from > to ? {from: to, to: from} : {from, to})
-      }>
-      <Row isWrapping>
-        {listDatePresets(today).map(preset => (
-          <Chip
-            key={preset.label}
-            label={preset.label}
-            isSelected={preset.from === from && preset.to === to}
-            onPress={() => applyRange(preset)}
-          />
-        ))}
-      </Row>
-      <Row align="flex-start">
-        <BoundInput
-          label="From"
-          value={from}
-          minDate={today}
-          onChange={date => setRange({from: date, to})}
-        />
-        <BoundInput
-          label="Until"
-          value={to}
-          minDate={from || today}
-          onChange={date => setRange({from, to: date})}
-        />
-      </Row>
+      onApply={() => !isReversed && applyRange(range)}>
+      <DateRangeInput
+        value={range}
+        onChange={setRange}
+        presets={listDatePresets(today)}
+        onPresetPress={applyRange}
+        labels={{from: 'From', to: 'Until'}}
+        minDate={today}
+      />
+      {isReversed && (
+        <Text variant="meta" color="danger" role="alert">
+          The last date cannot be before the first.
+        </Text>
+      )}
     </FilterSheet>
   );
 };
