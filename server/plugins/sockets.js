@@ -1,7 +1,7 @@
 import createPlugin from 'fastify-plugin';
 import {Server} from 'socket.io';
 import {createContext} from '../core/context.js';
-import {authenticateToken} from '../modules/accounts/sessions.js';
+import {findSessionActor} from '../modules/accounts/sessions.js';
 import {resolveAudience} from '../modules/notifications/resolveAudience.js';
 
 const BATCH_WINDOW_MS = 40;
@@ -22,9 +22,10 @@ export default createPlugin(async function registerSockets(server) {
   let pendingSignals = [];
   let timer = null;
 
+  // Sockets do not extend a session, which would take one commit per idle recipient of a signal.
   function findActor(context, socket) {
     const {token} = socket.handshake.auth;
-    return typeof token === 'string' && authenticateToken(context, token);
+    return typeof token === 'string' && findSessionActor(context, token);
   }
 
   function sendSignals(signals) {

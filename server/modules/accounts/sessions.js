@@ -29,9 +29,8 @@ export function startSession(context, userId) {
  * Returns the actor of `token`, or undefined if it is unknown or expired.
  * The staff of a blocked institution have the status `blocked`.
  */
-export function authenticateToken(context, token) {
-  const tokenHash = hashSecret(token);
-  const actor = selectRow(
+export function findSessionActor(context, token) {
+  return selectRow(
     context,
     `SELECT u.id, u.role, u.name, u.agency_id, u.institution_id, u.has_membership,
        iif(institution.status = 'blocked', 'blocked', u.status) AS status,
@@ -41,9 +40,15 @@ export function authenticateToken(context, token) {
      JOIN agencies a ON a.id = u.agency_id
      LEFT JOIN units institution ON institution.id = u.institution_id
      WHERE s.token_hash = @tokenHash AND s.last_used_at > @now - ${SESSION_IDLE_MS}`,
-    {tokenHash},
+    {tokenHash: hashSecret(token)},
   );
+}
+
+/** findSessionActor, which also extends the session. */
+export function authenticateToken(context, token) {
+  const actor = findSessionActor(context, token);
   if (actor && context.now - actor.lastUsedAt > REFRESH_INTERVAL_MS) {
+    const {tokenHash} = actor;
     updateRows(context, 'sessions', {tokenHash}, {lastUsedAt: context.now});
   }
   return actor;

@@ -70,3 +70,18 @@ test('signing out closes the socket of that session', async t => {
 
   assert.deepEqual(events, []);
 });
+
+test('a signal to an idle session writes nothing to the database', async t => {
+  const {url, server, database, provider, setClock} = await startFixture(t);
+  const {events} = await connectSocket(t, url, provider);
+  await setClock('2026-11-20T12:00');
+  const changeQuery = database.prepare('SELECT total_changes()').pluck();
+  const expectedChangeCount = changeQuery.get();
+
+  server.dependencies.emitter.emit('signals', [
+    {topics: ['services'], userIds: [provider.id]},
+  ]);
+  await waitUntil(() => events.length > 0);
+
+  assert.equal(changeQuery.get(), expectedChangeCount);
+});
