@@ -9,10 +9,10 @@ import {insertRow} from '../database/statements.js';
  */
 export function recordEvent(context, type, subject, details) {
   insertRow(context, 'events', {
-    ...subject,
     type,
     actorId: context.actor?.id,
     detailsJson: details && JSON.stringify(details),
     createdAt: context.now,
+    ...subject,
   });
 }

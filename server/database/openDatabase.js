@@ -47,6 +47,8 @@ export async function openDatabase(path) {
   database.pragma('foreign_keys = ON');
   // Overwrites deleted content, so that erased personal data does not stay in free pages.
   database.pragma('secure_delete = ON');
+  // A statement with triggers keeps a journal, which would otherwise spill to a temporary file.
+  database.pragma('temp_store = MEMORY');
   await migrateDatabase(database, MIGRATION_DIRECTORY);
   return database;
 }
