@@ -49,10 +49,13 @@ export function resolveInstant(date, time, timeZone, field) {
 
 /** Returns the instant of an ISO 8601 datetime. Without an offset it is read in `timeZone`. */
 export function parseDateTime(dateTime, timeZone, field) {
-  const [date, time] = dateTime.split('T');
-  return /[Z+-]/.test(time)
-    ? DateTime.fromISO(dateTime).toMillis()
-    : resolveInstant(date, time, timeZone, field);
+  const parsed = DateTime.fromISO(dateTime, {zone: 'utc'});
+  if (/T.*[Z+-]/.test(dateTime)) {
+    return parsed.toMillis();
+  }
+  // Formatting turns 24:00 into 00:00 of the next date.
+  const [date, time] = parsed.toISO({includeOffset: false}).split('T');
+  return resolveInstant(date, time, timeZone, field);
 }
 
 /**

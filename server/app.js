@@ -1,4 +1,5 @@
 import {EventEmitter} from 'node:events';
+import {maxHeaderSize} from 'node:http';
 import {join} from 'node:path';
 import autoload from '@fastify/autoload';
 import Fastify, {LogController} from 'fastify';
@@ -21,6 +22,10 @@ export function buildServer({database, clock, mailer, config}) {
     bodyLimit: LIMITS.bodyBytes,
     // Autoload imports every module as one plugin, which a loaded machine does not finish in the default 10 s.
     pluginTimeout: 120_000,
+    // An id of any length reaches its route, which answers 401, 403 or 404.
+    routerOptions: {maxParamLength: maxHeaderSize},
+    frameworkErrors: (error, request, reply) =>
+      server.errorHandler(error, request, reply),
   });
   server.decorate('dependencies', {
     database,

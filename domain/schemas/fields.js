@@ -3,6 +3,7 @@
  * server can parse what the form has already parsed.
  */
 import {electronicFormatIBAN, isValidIBAN} from 'ibantools';
+import {DateTime} from 'luxon';
 import * as z from 'zod';
 import {LIMITS} from '../constants.js';
 import {formatHundredths, normalizeDecimal, parseHundredths} from '../money.js';
@@ -133,13 +134,19 @@ export const dateSchema = z.iso.date(
   'Enter a date that exists, such as 2027-01-31.',
 );
 export const timeSchema = lineSchema.transform(createTransform(normalizeTime));
-export const dateTimeSchema = z.union(
-  [
-    z.iso.datetime({local: true, offset: true}),
-    z.iso.datetime({offset: true, precision: -1}),
-  ],
-  'Enter a date and time such as 2027-01-31T07:00.',
-);
+const DATE_TIME_PATTERN =
+  /^\d{4}-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d+)?)?(?:Z|[+-](?:[01]\d|2[0-3])(?::?[0-5]\d)?)?$/;
+
+/** An ISO 8601 datetime, with or without an offset, that parseDateTime can read. */
+export const dateTimeSchema = z
+  .string()
+  .refine(
+    text =>
+      DATE_TIME_PATTERN.test(text) &&
+      DateTime.fromISO(text, {zone: 'utc'}).isValid,
+    'Enter a date and time such as 2027-01-31T07:00.',
+  )
+  .meta({pattern: DATE_TIME_PATTERN.source});
 
 export const flagSchema = z.stringbool('Use true or false.');
 

@@ -29,7 +29,10 @@ export const serviceRequestSchema = z.object({
   level: z.enum(REQUEST_LEVELS, 'Choose a level.'),
   unitId: allowBlank(idSchema),
   date: dateSchema,
-  start: timeSchema,
+  // timeSchema turns 24:00 into 00:00, which as a start would be a day early.
+  start: lineSchema
+    .refine(text => !/^24\D?(?:00|$)/.test(text), 'Use 00:00 on the next date.')
+    .pipe(timeSchema),
   end: timeSchema,
   qualification: qualificationSchema,
   workerCount: createIntegerSchema(

@@ -1,5 +1,5 @@
 import {RuleError} from '../../../domain/RuleError.js';
-import {requireFound} from '../../core/errors.js';
+import {assertPermission, requireFound} from '../../core/errors.js';
 import {isInScope, pickScopeIds} from '../../core/scope.js';
 import {findAgencyUser} from '../accounts/users.js';
 import {assertNotArchived, getUnitInScope} from '../organisation/queries.js';
@@ -22,6 +22,10 @@ function resolveClient(context, clientId) {
   if (!clientId && actor.role === 'agency') {
     throw new RuleError('Choose the client.', {field: 'unitId'});
   }
+  assertPermission(
+    clientId || actor.role === 'client',
+    'Only a client or the agency can request care at home.',
+  );
   const scopeIds = pickScopeIds({
     agencyId: actor.agencyId,
     clientId: clientId ?? actor.id,

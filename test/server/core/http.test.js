@@ -97,3 +97,10 @@ test('the OpenAPI document is generated from the route schemas', async t => {
     ),
   );
 });
+
+test('an undecodable or very long id gets the API’s own error body', async t => {
+  const {admin} = await startFixture(t);
+  const readService = id => admin.send('GET', `/services/${id}`);
+  assertError(await readService('%E0%A4%A'), 400, 'malformed_request');
+  assertError(await readService('a'.repeat(1000)), 404, 'not_found');
+});

@@ -34,6 +34,7 @@ test('a refused request names the cause and creates nothing', async t => {
     [{workerCount: 21}, 'workerCount', /1 to 20 workers/],
     [{date: '2027-02-30'}, 'date', /date that exists/],
     [{start: '25:00'}, 'start', /time such as/],
+    [{start: '24:00'}, 'start', /00:00 on the next date/],
     [{rate: '1.250'}, 'rate', /thousands or decimals/],
     [{rate: '0'}, 'rate', /0.01 to 999.99/],
     [{qualification: 'Surgeon'}, 'qualification', /not a qualification/],
@@ -225,4 +226,9 @@ test('a pending or blocked account gets no services, also through a coordinator'
       expectedPattern,
     );
   }
+});
+
+test('an institution’s staff cannot request care at home', async t => {
+  const {admin} = await startFixture(t);
+  assertError(await sendRequest(admin, {level: 'home'}), 403, 'forbidden');
 });

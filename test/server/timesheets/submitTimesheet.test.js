@@ -28,6 +28,14 @@ function sendHours(account, {id, startsAt, endsAt}, fields) {
 
 for (const [actualStart, actualEnd, rate, expectedHours, expectedAmount] of [
   ['2026-11-10T22:45', '2026-11-11T07:15', '40.00', '8.00', '320.00'],
+  ['2026-11-10T15:30', '2026-11-10T24:00', '40.00', '8.00', '320.00'],
+  [
+    '2026-11-10T09:00:00+0100',
+    '2026-11-10T17:30+01',
+    '40.00',
+    '8.00',
+    '320.00',
+  ],
   ['2026-03-28T23:00', '2026-03-29T07:00', '40.00', '6.50', '260.00'],
   ['2026-10-24T23:00', '2026-10-25T07:00', '40.00', '8.50', '340.00'],
   ['2026-11-10T08:00', '2026-11-10T15:50', '42.50', '7.33', '311.53'],
@@ -39,7 +47,7 @@ for (const [actualStart, actualEnd, rate, expectedHours, expectedAmount] of [
     const {status, hours, amount} = await createSubmittedTimesheet(fixture, {
       date,
       start,
-      end: actualEnd.slice(11),
+      end: actualEnd.slice(11, 16),
       rate,
       hours: {actualStart, actualEnd, breakMinutes: 30},
     });
@@ -109,6 +117,11 @@ test('invalid times name their field and store nothing', async t => {
       {actualStart: '2026-11-10T19:01', actualEnd: '2026-11-10T22:00'},
       'actualStart',
       /within 12 hours/,
+    ],
+    [
+      {actualEnd: `2026-11-10T15:00:00.${'9'.repeat(40)}`},
+      'actualEnd',
+      /date and time/,
     ],
     [{breakMinutes: 480}, 'breakMinutes', /shorter/],
     [{breakMinutes: -1}, 'breakMinutes', /whole minutes/],
