@@ -1,4 +1,6 @@
+import {LIMITS} from '../../../domain/constants.js';
 import {formatCount} from '../../../domain/text.js';
+import {DAY_MS} from '../../../domain/time.js';
 import {assertState} from '../../core/errors.js';
 import {listCoordinatorIds} from '../../core/scope.js';
 import {selectValue} from '../../database/statements.js';
@@ -14,6 +16,20 @@ const ADVICE_BY_ROLE = {
     'Withdraw from future services, and have the hours of past ones approved.',
   client: 'Cancel future services, and approve the hours of past ones.',
 };
+
+/** A deleted client's service cannot be restored, so cancelling and then deleting would erase worked hours. */
+function assertNoRecentCancellation(context, {agencyName}) {
+  const remainingMs =
+    selectValue(
+      context,
+      `SELECT max(cancelled_at) + ${LIMITS.daysBack * DAY_MS} - @now FROM services
+     WHERE client_id = @actorId AND status = 'cancelled' AND provider_id IS NOT NULL AND cancelled_at >= starts_at`,
+    ) ?? 0;
+  assertState(
+    remainingMs <= 0,
+    `One of your services was cancelled after its start, and ${agencyName} may still need to settle its hours. You can delete your account in ${formatCount(Math.ceil(remainingMs / DAY_MS), 'day')}.`,
+  );
+}
 
 function assertDeletable(context, user, services) {
   const coordinatorIds = listCoordinatorIds(context, user.agencyId);
@@ -35,6 +51,7 @@ function assertDeletable(context, user, services) {
     ),
     `You have approved hours that are not on an invoice yet. Ask ${user.agencyName} to invoice them first.`,
   );
+  assertNoRecentCancellation(context, user);
 }
 
 export function deleteAccount(context, {currentPassword}, {request}) {

@@ -14,6 +14,7 @@ import {PASSWORD} from '../../../dev/logins.js';
 import {listMailTo, sendSignIn} from '../../support/accounts.js';
 import {assertError, assertFieldError} from '../../support/assertions.js';
 import {createSubmittedTimesheet, startFixture} from '../../support/fixture.js';
+import {applyAction} from '../../support/serviceActions.js';
 
 const REQUEST = {date: '2026-11-20'};
 const MARKED_DETAILS = {
@@ -251,4 +252,19 @@ test('a removed member deletes their account without affecting their former requ
 
   const {status, notes} = await readService(fixture, service);
   assert.deepEqual([status, notes], ['assigned', 'Side entrance']);
+});
+
+test('a client cannot delete their account for 14 days after cancelling worked hours', async t => {
+  const fixture = await startFixture(t);
+  const {client} = fixture;
+  const {service} = await createSubmittedTimesheet(fixture, {
+    requester: client,
+    unit: null,
+    date: '2026-11-10',
+  });
+  await applyAction(client, 'cancel', service, {reason: 'Nobody came'});
+
+  await assertRefusal(client, /cancelled after its start.* in 14 days/);
+  await fixture.setClock('2026-11-24T15:00');
+  await deleteAccount(client);
 });
