@@ -15,15 +15,19 @@ import {
 // Providers read this reason, so it does not reveal the block.
 const CANCEL_REASON = 'Cancelled by the agency.';
 
+// A timesheet shows that the service has started, also after the clock is set back.
+const WITHOUT_HOURS =
+  'NOT EXISTS (SELECT 1 FROM timesheets WHERE service_id = s.id)';
+
 // An unfilled service can be claimed until its end. The lower bound on starts_at gives an index range.
 const UPCOMING = `s.status IN ('open', 'offered', 'assigned')
   AND s.starts_at > @now - ${LIMITS.serviceHours * HOUR_MS}
-  AND iif(s.status = 'assigned', s.starts_at, s.ends_at) > @now`;
+  AND iif(s.status = 'assigned', s.starts_at, s.ends_at) > @now AND ${WITHOUT_HOURS}`;
 
 /** For each contact type, the condition of the services that a block reopens or cancels. */
 const RELEASE_CONDITIONS = {
-  provider:
-    "s.offered_to_id = @id OR (s.provider_id = @id AND s.status = 'assigned' AND s.starts_at > @now)",
+  provider: `s.offered_to_id = @id
+    OR (s.provider_id = @id AND s.status = 'assigned' AND s.starts_at > @now AND ${WITHOUT_HOURS})`,
   client: `s.client_id = @id AND ${UPCOMING}`,
   institution: `s.institution_id = @id AND ${UPCOMING}`,
 };

@@ -15,7 +15,8 @@ export function queueMail(context, {to, subject, text, notificationId}) {
       toAddress: to,
       subject,
       text,
-      nextAttemptAt: context.now,
+      // Due at once, also if the clock is set back before the job runs.
+      nextAttemptAt: 0,
     });
   }
 }

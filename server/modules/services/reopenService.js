@@ -30,7 +30,7 @@ export function declineOffer(context, input) {
 
 export function withdrawFromService(context, input) {
   const service = getServiceForAction(context, input, 'withdraw');
-  if (service.startsAt <= context.now) {
+  if (service.startsAt <= context.now || service.timesheetId) {
     throw new RuleError(
       'This service has started. Call the requester if you cannot work it.',
       {code: 'service_started'},

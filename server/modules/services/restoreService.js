@@ -10,9 +10,11 @@ import {
 } from './transitionService.js';
 
 /** Tells whether the service row was cancelled after its start while a provider was assigned. */
-export function isRestorable({status, providerId, cancelledAt, startsAt}) {
+export function isRestorable(service) {
+  const hadStarted =
+    service.cancelledAt >= service.startsAt || service.timesheetId !== null;
   return (
-    status === 'cancelled' && providerId !== null && cancelledAt >= startsAt
+    service.status === 'cancelled' && service.providerId !== null && hadStarted
   );
 }
 
