@@ -55,10 +55,9 @@ export const contactSchema = z.discriminatedUnion(
       type: z.literal('client'),
       clientProfile: clientProfileSchema.optional(),
     }),
-    institutionSchema.extend({
-      type: z.literal('institution'),
-      ...contactFields,
-    }),
+    institutionSchema
+      .partial({billingAddress: true, postalCode: true, city: true})
+      .extend({type: z.literal('institution'), ...contactFields}),
   ],
   TYPE_MESSAGE,
 );

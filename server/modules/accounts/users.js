@@ -62,14 +62,18 @@ function getProviderProfile(context, {id}) {
   };
 }
 
-function getClientProfile(context, {id, name}) {
+function getClientProfile(context, {id, name, agencyId}) {
   const profile = selectRow(
     context,
     'SELECT * FROM client_profiles WHERE user_id = @id',
     {id},
   );
   const defaultBillingName = findUnprintableCharacter(name) ? '' : name;
-  return {...profile, billingName: profile.billingName || defaultBillingName};
+  return {
+    ...profile,
+    agencyId,
+    billingName: profile.billingName || defaultBillingName,
+  };
 }
 
 function listScopes(context, {id}) {

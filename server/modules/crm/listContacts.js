@@ -32,7 +32,7 @@ const SOURCES = {
   institution: {
     table: 'units',
     condition: "c.level = 'institution'",
-    columns: `c.city,
+    columns: `c.address AS billing_address, c.postal_code, c.city,
       EXISTS (SELECT 1 FROM users WHERE institution_id = c.id AND role = 'institution_admin' AND deleted_at IS NULL) AS has_login,
       (SELECT count(*) FROM units WHERE parent_id = c.id AND NOT is_archived) AS location_count`,
   },

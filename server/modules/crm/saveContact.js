@@ -54,8 +54,10 @@ function insertPerson(context, {type, email, ...profile}) {
   return id;
 }
 
-function insertInstitution(context, {type, billingAddress, ...columns}) {
+function insertInstitution(context, {type, billingAddress = '', ...columns}) {
   return insertUnit(context, type, null, {
+    postalCode: '',
+    city: '',
     ...columns,
     address: billingAddress,
     status: 'active',

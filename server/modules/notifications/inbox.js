@@ -1,6 +1,7 @@
 import {formatInstant} from '../../../domain/time.js';
+import {requireFound} from '../../core/errors.js';
 import {selectPage} from '../../database/pagination.js';
-import {executeStatement, joinConditions} from '../../database/statements.js';
+import {executeStatement} from '../../database/statements.js';
 
 function presentNotification(
   {actor},
@@ -27,10 +28,13 @@ export function listNotifications(context, page) {
 
 /** Marks the actor's notification `id` as read, or all of them without `id`. */
 export function markNotificationsRead(context, {id}) {
-  executeStatement(
+  const changeCount = executeStatement(
     context,
-    `UPDATE notifications SET read_at = @now
-     WHERE ${joinConditions(['user_id = @actorId AND read_at IS NULL', id && 'id = @id'])}`,
+    `UPDATE notifications SET read_at = coalesce(read_at, @now)
+     WHERE user_id = @actorId AND ${id ? 'id = @id' : 'read_at IS NULL'}`,
     {id},
   );
+  if (id) {
+    requireFound(changeCount, 'notification');
+  }
 }

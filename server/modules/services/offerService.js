@@ -21,10 +21,15 @@ export function offerService(context, input) {
     service.qualification,
     'providerId',
   );
-  assertNoOverlap(context, providerId, service, 'providerId');
+  const offerExpiresAt = calculateOfferExpiry(service, context.now);
+  // Overlap is checked on acceptance, because the provider can still withdraw from the other service.
+  // An offer that never expires must be acceptable now.
+  if (offerExpiresAt === null) {
+    assertNoOverlap(context, providerId, service, 'providerId');
+  }
   const offered = transitionService(context, service, 'offer', {
     offeredToId: providerId,
-    offerExpiresAt: calculateOfferExpiry(service, context.now),
+    offerExpiresAt,
   });
   notifyAboutService(context, [providerId], offered, {
     category: 'offers',

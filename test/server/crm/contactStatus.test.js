@@ -202,3 +202,15 @@ test('approveContact of a blocked contact records the unblock, or returns 409 fo
   );
   assert.equal(statusBeforeBlock, 'active');
 });
+
+test('blockContact does not verify the services of a pending institution', async t => {
+  const {coordinator} = await startFixture(t);
+  const {admin, institution} = await createInstitution(coordinator, {
+    isApproved: false,
+  });
+  const [{id}] = await requestServices(admin, institution, {
+    date: '2026-11-10',
+  });
+  await coordinator.post(`/crm/contacts/${institution.id}/block`);
+  assert.equal((await coordinator.get(`/services/${id}`)).isVerified, false);
+});

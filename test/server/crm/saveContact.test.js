@@ -198,3 +198,19 @@ test('updateContact merges an institution’s fields and keeps it searchable', a
     /养/,
   );
 });
+
+test('createContact needs only a name, and the address can follow', async t => {
+  const {coordinator} = await startFixture(t);
+  const createContact = type =>
+    coordinator.post('/crm/contacts', {type, name: 'Maple'});
+  const {agencyId, clientProfile} = await createContact('client');
+  assert.equal(clientProfile.agencyId, agencyId);
+
+  const {id, billingAddress} = await createContact('institution');
+  assert.equal(billingAddress, '');
+  await coordinator.patch(`/crm/contacts/${id}`, {billingAddress: 'Dam 1'});
+  const {items} = await coordinator.get(
+    '/crm/contacts?type=institution&search=maple',
+  );
+  assert.equal(items[0].billingAddress, 'Dam 1');
+});

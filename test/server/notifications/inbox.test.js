@@ -22,7 +22,10 @@ test('a user marks one or all of their own notifications as read', async t => {
   const [newest] = (await planner.get('/notifications')).items;
   assert.deepEqual(newest.subject, {type: 'service', id: services[2].id});
 
-  await provider.post('/notifications/read', {id: newest.id});
+  await assert.rejects(
+    provider.post('/notifications/read', {id: newest.id}),
+    /not_found/,
+  );
   assert.equal(await countUnread(), 3);
   await planner.post('/notifications/read', {id: newest.id});
   assert.equal(await countUnread(), 2);

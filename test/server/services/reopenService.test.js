@@ -62,38 +62,29 @@ test('an offer is hidden from other providers until it is declined', async t => 
   assert.deepEqual(listNotifiedIds(fixture, /declined/), [fixture.admin.id]);
 });
 
-test('offerService refuses an unqualified or busy provider, and an unverified institution', async t => {
+test('offerService refuses an unqualified provider, and an unverified institution', async t => {
   const {admin, coordinator, departmentA, provider} = await startFixture(t);
   const assistant = await createProvider(coordinator, {
     profile: {qualifications: ['Care assistant']},
   });
-  const [first, second] = await requestServices(admin, departmentA, {
-    date,
-    workerCount: 2,
-  });
+  const [service] = await requestServices(admin, departmentA, {date});
   const unverified = await createInstitution(coordinator, {
     name: 'Maple House',
     isApproved: false,
   });
-  const [third] = await requestServices(
+  const [unverifiedService] = await requestServices(
     unverified.admin,
     unverified.institution,
     {date: '2026-11-12'},
   );
-  await claimService(provider, first);
 
   assertError(
-    await sendAction(admin, 'offer', second, {providerId: assistant.id}),
+    await sendAction(admin, 'offer', service, {providerId: assistant.id}),
     422,
     'qualification_missing',
   );
   assertError(
-    await sendAction(admin, 'offer', second, {providerId: provider.id}),
-    422,
-    'service_overlap',
-  );
-  assertError(
-    await sendAction(unverified.admin, 'offer', third, {
+    await sendAction(unverified.admin, 'offer', unverifiedService, {
       providerId: provider.id,
     }),
     403,
@@ -204,5 +195,31 @@ test('withdrawFromService reopens a service until its start, and notifies reques
     await sendAction(provider, 'withdraw', claimed),
     422,
     'service_started',
+  );
+});
+
+test('a busy provider can be offered a service until it has ended, and accepts after withdrawing', async t => {
+  const {admin, provider, departmentA, setClock} = await startFixture(t);
+  const offer = {providerId: provider.id};
+  const [first, second] = await requestServices(admin, departmentA, {
+    date,
+    workerCount: 2,
+  });
+  const assigned = await claimService(provider, first);
+
+  const offered = await applyAction(admin, 'offer', second, offer);
+  assertError(
+    await sendAction(provider, 'accept', offered),
+    422,
+    'service_overlap',
+  );
+  const reopened = await applyAction(provider, 'withdraw', assigned);
+  await applyAction(provider, 'accept', offered);
+
+  await setClock(first.endsAt);
+  assertError(
+    await sendAction(admin, 'offer', reopened, offer),
+    422,
+    'service_overlap',
   );
 });
