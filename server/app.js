@@ -20,6 +20,7 @@ export function buildServer({database, clock, mailer, config}) {
     logController: new LogController({disableRequestLogging: true}),
     trustProxy: config.trustProxy,
     bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 60_000,
     // Autoload imports every module as one plugin, which a loaded machine does not finish in the default 10 s.
     pluginTimeout: 120_000,
     // An id of any length reaches its route, which answers 401, 403 or 404.

@@ -1,4 +1,7 @@
 import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import {request as sendHttpRequest} from 'node:http';
+import {json as readJson} from 'node:stream/consumers';
 import {test} from 'node:test';
 import {assertError, assertFieldError} from '../../support/assertions.js';
 import {startEmptyServer, startFixture} from '../../support/fixture.js';
@@ -103,4 +106,25 @@ test('an undecodable or very long id gets the API’s own error body', async t =
   const readService = id => admin.send('GET', `/services/${id}`);
   assertError(await readService('%E0%A4%A'), 400, 'malformed_request');
   assertError(await readService('a'.repeat(1000)), 404, 'not_found');
+});
+
+test('a write is refused if its user is removed while its body is arriving', async t => {
+  const {url, admin, coordinator} = await startFixture(t);
+  const request = sendHttpRequest(`${url}/invitations`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${admin.token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
+  });
+  await once(request, 'continue');
+
+  await coordinator.delete(`/members/${admin.id}`);
+  const [response] = await once(
+    request.end('{"role":"institution_admin"}'),
+    'response',
+  );
+
+  assert.equal((await readJson(response)).code, 'membership_required');
 });
