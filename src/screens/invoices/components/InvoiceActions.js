@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import Button from '~components/Common/Button';
-import ConfirmSheet from '~components/Common/ConfirmSheet';
 import OfflineHint from '~components/Common/OfflineHint';
+import MutationSheet from '~components/Form/MutationSheet';
 import {useUser} from '~context/SessionContext';
 import {useRemovePayment} from '~hooks/useInvoices';
 import PaymentSheet from './PaymentSheet';
@@ -62,20 +62,13 @@ const InvoiceActions = ({invoice}) => {
         <PaymentSheet invoice={invoice} onClose={closeSheet} />
       )}
       {sheet === 'undo' && (
-        <ConfirmSheet
+        <MutationSheet
           title={`${undoLabel}?`}
           message={`${number} will no longer be marked as ${verb}, and ${invoice.recipientName} is notified.`}
           confirmLabel="Undo"
-          isPending={removal.isPending}
-          onConfirm={() =>
-            removal.submit(
-              {id},
-              {
-                successMessage: `No longer marked as ${verb}.`,
-                onSuccess: closeSheet,
-              },
-            )
-          }
+          mutation={removal}
+          variables={{id}}
+          successMessage={`No longer marked as ${verb}.`}
           onClose={closeSheet}
         />
       )}
