@@ -41,7 +41,7 @@ for (const [actualStart, actualEnd, rate, expectedHours, expectedAmount] of [
   ['2026-11-10T08:00', '2026-11-10T15:50', '42.50', '7.33', '311.53'],
 ]) {
   test(`${actualStart} to ${actualEnd} with a 30-minute break at ${rate} is ${expectedHours} hours and ${expectedAmount}`, async t => {
-    const [date, start] = actualStart.split('T');
+    const [date, start] = actualStart.slice(0, 16).split('T');
     const fixture = await startFixture(t, {now: `${date}T00:00:00Z`});
 
     const {status, hours, amount} = await createSubmittedTimesheet(fixture, {
