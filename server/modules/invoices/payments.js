@@ -10,10 +10,6 @@ import {updateLedgerStates} from './states.js';
 export function recordPayment(context, {id, paidOn}) {
   const invoice = getVisibleInvoice(context, id);
   assertState(
-    invoice.state !== 'credited',
-    'This invoice has been credited, so there is nothing to pay.',
-  );
-  assertState(
     invoice.state !== 'credit',
     'The original invoice was not paid, so there is nothing to refund.',
   );

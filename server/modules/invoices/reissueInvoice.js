@@ -95,7 +95,7 @@ function listCounterpartCorrections(original, replacement) {
   });
 }
 
-/** Applies `correction` to its timesheet's unbilled row of the other type, if any, and lists the ids of the uncredited invoices that bill it instead. */
+/** Applies `correction` to its timesheet's unbilled row of the other type, if any, and lists the ids of the uncredited invoices that bill other hours for it. */
 function resolveCounterpart(context, original, correction) {
   const {agencyId, periodStart, recipientId} = original;
   const {timesheetId, providerId, hoursHundredths} = getWork(
@@ -126,8 +126,9 @@ function resolveCounterpart(context, original, correction) {
      WHERE i.period_start = @periodStart AND i.issuer_id = @issuerId AND i.recipient_id = @recipientId
        AND i.credited_invoice_id IS NULL
        AND NOT EXISTS (SELECT 1 FROM invoices WHERE credited_invoice_id = i.id)
-       AND EXISTS (SELECT 1 FROM invoice_lines WHERE invoice_id = i.id AND timesheet_id = @timesheetId)`,
-    parameters,
+       AND EXISTS (SELECT 1 FROM invoice_lines WHERE invoice_id = i.id AND timesheet_id = @timesheetId
+         AND (@isExcluded OR hours_hundredths <> @hoursHundredths))`,
+    {...parameters, isExcluded: correction.excluded ? 1 : 0},
   );
 }
 

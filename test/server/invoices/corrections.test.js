@@ -225,3 +225,20 @@ test('the provider invoice follows hours corrected on the fee invoice, and not a
     '640.00',
   ]);
 });
+
+test('crediting and reissuing both invoices corrects each of them once', async t => {
+  const {fixture, invoice, first, sendReissue} = await startWithInvoice(t, {
+    feePerHour: '2.00',
+    vatRate: '0',
+  });
+  const [feeInvoice] = await listInvoices(fixture.admin, FEE_QUERY);
+  await creditInvoice(fixture, feeInvoice);
+  await correctInvoice(fixture, invoice, [{...first, breakMinutes: 30}]);
+
+  assert.equal((await sendReissue([], feeInvoice)).body.total, '31.00');
+  assert.deepEqual(await listInvoiceTotals(fixture.provider), [
+    '620.00',
+    '-640.00',
+    '640.00',
+  ]);
+});

@@ -70,6 +70,8 @@ test('the credit of a paid invoice is a refund, and that of an unpaid one offset
   await sendUndo(provider, credit);
   await sendUndo(provider, invoice);
   assert.deepEqual(await listInvoiceTotals(provider, 'status=outstanding'), []);
-  assertError(await sendPayment(provider, invoice), 409, 'invalid_state');
   assertError(await sendPayment(provider, credit), 409, 'invalid_state');
+
+  await sendPayment(provider, invoice);
+  assert.deepEqual(await readTotals(provider), ['-320.00', '0.00', '320.00']);
 });

@@ -28,7 +28,8 @@ const InvoiceActions = ({invoice}) => {
   const undoLabel = isCredit ? 'Undo refund' : 'Undo payment';
   const verb = isCredit ? 'refunded' : 'paid';
   const buttons = [
-    invoice.isOutstanding && {
+    // A payment can have been made before the credit, and be noticed after it.
+    (invoice.isOutstanding || (invoice.isCredited && !invoice.paidOn)) && {
       icon: 'check',
       label: `Mark as ${verb}`,
       onPress: () => setSheet('payment'),
