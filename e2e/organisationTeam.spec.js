@@ -43,11 +43,13 @@ test('an admin invites a planner with a scope, changes it and removes them', asy
     .poll(() => listUnitNames(planner))
     .toEqual(['Parkzicht', 'Hospice']);
 
-  await memberRow.click();
+  await expect(
+    findButton(page, 'Locations and departments Parkzicht'),
+  ).toBeVisible();
   await findButton(page, 'Remove from the team').click();
   await checkScreen(page, 'team-remove');
   await findButton(page, 'Remove').click();
-  await expect(findText(page, 'Joris Smit was removed.')).toBeVisible();
+  await expect(findText(page, 'Joris Smit is removed.')).toBeVisible();
   await expect(memberRow).toHaveCount(0);
   await openApp(page, fixture, planner);
   await expect(

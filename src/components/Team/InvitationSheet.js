@@ -1,14 +1,54 @@
 import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import Button from '~components/Common/Button';
-import Notice from '~components/Common/Notice';
 import Row from '~components/Common/Row';
-import Sheet from '~components/Common/Sheet';
-import Text from '~components/Common/Text';
-import {formatDate} from '~domain/dates';
+import SegmentedControl from '~components/Common/SegmentedControl';
+import Field from '~components/Form/Field';
+import FormSheet from '~components/Form/FormSheet';
+import TextField from '~components/Form/TextField';
 import {formatInvitationText} from '~domain/invitationText';
-import CodeBox from './CodeBox';
-import InvitationFormSheet from './InvitationFormSheet';
+import {invitationSchema} from '~domain/schemas/team';
+import {useApiForm} from '~hooks/useApiForm';
+import {useCreateInvitation} from '~hooks/useTeam';
+import InvitationResult from './InvitationResult';
+import ScopeField from './ScopeField';
 import ShareButton from './ShareButton';
+
+const STAFF_OPTIONS = [
+  {value: 'planner', label: 'Planner'},
+  {value: 'institution_admin', label: 'Admin'},
+];
+
+const ROLE_DESCRIPTIONS = {
+  planner: 'Requests services and approves hours for what you tick below.',
+  institution_admin: 'Manages all locations, rates, invoices and the team.',
+  agency:
+    'A coordinator can do all that you can: the CRM, planning, invoicing and these settings.',
+  provider:
+    'With a login they claim services, submit hours and download their invoices. Their history stays.',
+  client:
+    'With a login they request care, approve hours and read their invoices. Their history stays.',
+};
+
+function getTarget({institutionId, contact}) {
+  if (contact?.type === 'institution') {
+    return {
+      title: `Invite to ${contact.name}`,
+      role: 'institution_admin',
+      institutionId: contact.id,
+    };
+  }
+  if (contact) {
+    return {
+      title: `Invite ${contact.name}`,
+      role: contact.type,
+      contactId: contact.id,
+    };
+  }
+  return institutionId
+    ? {title: 'Invite to the team', role: 'planner', institutionId}
+    : {title: 'Invite a coordinator', role: 'agency'};
+}
 
 /**
  * Creates an invitation, then shows its code for sharing.
@@ -17,47 +57,76 @@ import ShareButton from './ShareButton';
  * - institutionId: invites a planner or admin
  * - contact: `{id, type, name, email}` of a CRM contact
  */
-const InvitationSheet = props => {
+const InvitationSheet = ({onClose, ...props}) => {
   const [invitation, setInvitation] = useState(null);
-  if (!invitation) {
-    return <InvitationFormSheet {...props} onSuccess={setInvitation} />;
+  const {title, ...target} = getTarget(props);
+  const {institutionId} = target;
+  const form = useApiForm({
+    schema: invitationSchema,
+    mutation: useCreateInvitation(),
+    defaultValues: {...target, scopes: [], email: props.contact?.email ?? ''},
+    onSuccess: response => {
+      form.reset();
+      setInvitation(response);
+    },
+  });
+  const role = useWatch({control: form.control, name: 'role'});
+  // Both steps return a FormSheet, so iOS does not present one Modal while it dismisses another.
+  if (invitation) {
+    return (
+      <FormSheet
+        form={form}
+        title="Invitation ready"
+        onClose={onClose}
+        footer={
+          <Row align="stretch">
+            <Button
+              isFlexible
+              variant="secondary"
+              label="Done"
+              onPress={() => onClose()}
+            />
+            <ShareButton isFlexible text={formatInvitationText(invitation)} />
+          </Row>
+        }>
+        <InvitationResult invitation={invitation} />
+      </FormSheet>
+    );
   }
-  const {code, email, expiresAt, isMailed} = invitation;
   return (
-    <Sheet
-      title="Invitation ready"
-      onClose={props.onClose}
-      footer={
-        <Row align="stretch">
-          <Button
-            isFlexible
-            variant="secondary"
-            label="Done"
-            onPress={() => props.onClose()}
-          />
-          <ShareButton isFlexible text={formatInvitationText(invitation)} />
-        </Row>
-      }>
-      <CodeBox
-        code={code}
-        caption={`Works once · expires ${formatDate(expiresAt)}`}
-      />
-      {email ? (
-        <Notice
-          icon="email-outline"
-          tone={isMailed ? 'success' : 'warning'}
-          message={
-            isMailed
-              ? `On its way to ${email}.`
-              : 'This server sends no e-mail. Share the code yourself.'
-          }
-        />
+    <FormSheet
+      form={form}
+      title={title}
+      message={institutionId ? null : ROLE_DESCRIPTIONS[role]}
+      submitLabel="Create invitation"
+      onClose={onClose}>
+      {institutionId ? (
+        <Field
+          form={form}
+          name="role"
+          label="Role"
+          hint={ROLE_DESCRIPTIONS[role]}>
+          {({value, onChange}) => (
+            <SegmentedControl
+              role="radio"
+              label="Role"
+              options={STAFF_OPTIONS}
+              {...{value, onChange}}
+            />
+          )}
+        </Field>
       ) : null}
-      <Text color="textSecondary">
-        They enter this code when they register. It is shown only now; if it
-        gets lost, create a new invitation.
-      </Text>
-    </Sheet>
+      <TextField
+        form={form}
+        name="email"
+        label="E-mail address (optional)"
+        type="email"
+        hint="Leave it empty to share the code yourself."
+      />
+      {role === 'planner' && (
+        <ScopeField form={form} institutionId={institutionId} />
+      )}
+    </FormSheet>
   );
 };
 

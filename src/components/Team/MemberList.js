@@ -38,7 +38,10 @@ const MemberList = ({institutionId, units}) => {
       </QueryView>
       {selectedMember && (
         <MemberSheet
-          member={selectedMember}
+          member={
+            query.data.items.find(({id}) => id === selectedMember.id) ??
+            selectedMember
+          }
           units={units}
           isLastCoordinator={!institutionId && query.data.items.length === 1}
           onClose={() => setSelectedMember(null)}

@@ -2,14 +2,32 @@ import {useState} from 'react';
 import Button from '~components/Common/Button';
 import ListCard from '~components/Common/ListCard';
 import ListRow from '~components/Common/ListRow';
-import Sheet from '~components/Common/Sheet';
 import Text from '~components/Common/Text';
+import MutationSheet from '~components/Form/MutationSheet';
 import {useUser} from '~context/SessionContext';
+import {useRemoveMember} from '~hooks/useTeam';
 import {LEVEL_ICONS} from '~utils/icons';
 import {composeMail, dialPhone} from '~utils/links';
 import {describeScopes} from './describeAccess';
-import RemoveMemberSheet from './RemoveMemberSheet';
 import ScopeSheet from './ScopeSheet';
+
+function describeRemoval(name, isOwnAccount) {
+  return isOwnAccount
+    ? {
+        title: 'Leave this team?',
+        message:
+          'You lose access at once, and the invitations that you created stop working. To come back you need a new invitation.',
+        confirmLabel: 'Leave',
+        successMessage: 'You have left the team.',
+      }
+    : {
+        title: `Remove ${name}?`,
+        message:
+          'They lose access at once, and the invitations that they created stop working. Their requests stay, and a colleague can take them over.',
+        confirmLabel: 'Remove',
+        successMessage: `${name} is removed.`,
+      };
+}
 
 /**
  * A member's contact details, with the ways to change a planner's scope and to remove them.
@@ -17,17 +35,25 @@ import ScopeSheet from './ScopeSheet';
  * Props: member (an item of useMembers), units (to name scopes), isLastCoordinator, onClose.
  */
 const MemberSheet = ({member, units, isLastCoordinator, onClose}) => {
-  const {id, role, name, email, phone, scopes} = member;
+  const {id, role, email, phone, scopes} = member;
+  const name = member.name || email;
   const isOwnAccount = useUser().id === id;
+  const removal = useRemoveMember();
   const [step, setStep] = useState('details');
-  if (step === 'scope') {
-    return <ScopeSheet member={member} onClose={onClose} />;
-  }
+
+  // Every step returns a MutationSheet, so iOS does not present one Modal while it dismisses another.
+  const sheetProps = {mutation: removal, variables: id, onClose};
   if (step === 'removal') {
-    return <RemoveMemberSheet {...{member, isOwnAccount, onClose}} />;
+    return (
+      <MutationSheet
+        {...sheetProps}
+        {...describeRemoval(name, isOwnAccount)}
+        isDestructive
+      />
+    );
   }
   return (
-    <Sheet title={name || email} onClose={onClose}>
+    <MutationSheet {...sheetProps} title={name} footer={null}>
       <ListCard>
         {role === 'planner' && (
           <ListRow
@@ -64,7 +90,10 @@ const MemberSheet = ({member, units, isLastCoordinator, onClose}) => {
           An agency always keeps at least one coordinator.
         </Text>
       )}
-    </Sheet>
+      {step === 'scope' && (
+        <ScopeSheet member={member} onClose={() => setStep('details')} />
+      )}
+    </MutationSheet>
   );
 };
 
