@@ -50,8 +50,7 @@ const AgendaView = ({header, selection, path, unitId, actions}) => {
         title: isClient ? 'No visits planned' : 'No services planned',
         message: `Nothing is requested for ${formatCalendarDate(date, today)} or later.`,
         action: actions.startRequest && {
-          label: isClient ? 'Request care' : 'Request a service',
-          variant: 'secondary',
+          label: isClient ? 'Ask for care' : 'Request a service',
           onPress: () =>
             actions.startRequest(path.at(-1), date > today && date),
         },

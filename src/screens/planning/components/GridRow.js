@@ -92,7 +92,7 @@ const GridRow = ({row, columns, isCompact, actions}) => {
           isCompact ? styles.unitHeading : gridStyles.unitCell,
         ]}
         {...(hasChildren && {onPress: () => actions.openRow(row)})}>
-        <Details isFlexible>
+        <Details isFlexible style={isCompact && styles.inlineDetails}>
           <Text variant="control" style={styles.name}>
             {name}
           </Text>
@@ -113,8 +113,14 @@ const GridRow = ({row, columns, isCompact, actions}) => {
 const styles = StyleSheet.create({
   unitCell: {flexDirection: 'row'},
   stacked: {flexDirection: 'column'},
-  unitHeading: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
-  name: {flexShrink: 1},
+  unitHeading: {
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  inlineDetails: {flexWrap: 'wrap'},
+  name: {maxWidth: '100%'},
   cell: {
     gap: spacing.xs,
     minHeight: TOUCH_TARGET + 2 * spacing.xs,

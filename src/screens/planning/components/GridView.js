@@ -22,7 +22,7 @@ import PlanningNotices from './PlanningNotices';
 import PlanningStats from './PlanningStats';
 import UnitPath from './UnitPath';
 
-// In a grid with more rows, a location without services starts collapsed.
+// A location without services starts collapsed, except in an empty grid of at most this many rows.
 const MAX_EXPANDED_ROW_COUNT = 10;
 // Index 0 is the list's own header.
 const STICKY_INDICES = [1];
@@ -39,7 +39,8 @@ function listColumns({from, to}, today) {
 
 /** Flattens the grid to list items: the date header, then `{group, isExpanded}` and `{row}` entries. */
 function listItems(rows, expansionByUnitId) {
-  const isSmall =
+  const isSmallAndEmpty =
+    rows.every(row => row.status === null) &&
     rows.flatMap(row => row.rows ?? row).length <= MAX_EXPANDED_ROW_COUNT;
   const createRowItem = row => ({key: row.unitId, row});
   const items = rows.filter(isRowListed).flatMap(row => {
@@ -47,7 +48,7 @@ function listItems(rows, expansionByUnitId) {
       return createRowItem(row);
     }
     const isExpanded =
-      expansionByUnitId[row.unitId] ?? (isSmall || row.status !== null);
+      expansionByUnitId[row.unitId] ?? (isSmallAndEmpty || row.status !== null);
     return [
       {key: `group:${row.unitId}`, group: row, isExpanded},
       ...(isExpanded ? row.rows.filter(isRowListed).map(createRowItem) : []),

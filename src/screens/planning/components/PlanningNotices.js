@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import Icon from '~components/Common/Icon';
+import Row from '~components/Common/Row';
 import Text from '~components/Common/Text';
 import Touchable from '~components/Common/Touchable';
 import {useToday} from '~context/SessionContext';
@@ -55,8 +56,11 @@ const PlanningNotices = ({
       actions.truncatePath(0);
     }
   };
+  if (unallocated.serviceCount === 0 && !targetDate) {
+    return null;
+  }
   return (
-    <>
+    <Row gap="md" align="stretch" isWrapping>
       {unallocated.serviceCount > 0 && (
         <NoticeButton
           tone="danger"
@@ -78,12 +82,15 @@ const PlanningNotices = ({
           onPress={showTargetDate}
         />
       )}
-    </>
+    </Row>
   );
 };
 
 const styles = StyleSheet.create({
   notice: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 300,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

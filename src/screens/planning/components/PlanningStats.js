@@ -2,6 +2,7 @@ import StatCards from '~components/Common/StatCards';
 import {formatMoney} from '~domain/money';
 import {formatCount} from '~domain/text';
 import {formatFill} from '../planningRows';
+import {useIsGridCompact} from '../useIsGridCompact';
 
 /**
  * The key figures above the grid. Filled and cost are of the visible week; the other two are of now.
@@ -10,6 +11,7 @@ import {formatFill} from '../planningRows';
  */
 const PlanningStats = ({total, calendar, unitId, actions}) => {
   const {unfilled, hoursToApprove, timesheetCount} = calendar;
+  const isCompact = useIsGridCompact();
   const unfilledLabel = 'Open within 24 hours';
   return (
     <StatCards
@@ -24,7 +26,7 @@ const PlanningStats = ({total, calendar, unitId, actions}) => {
               : 'No requests this week',
         },
         {
-          label: unfilledLabel,
+          label: isCompact ? 'Open within 24 h' : unfilledLabel,
           icon: 'alert-outline',
           value: unfilled.serviceCount,
           caption: 'Nothing urgent',
