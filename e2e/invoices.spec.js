@@ -107,7 +107,7 @@ test('a coordinator credits an invoice and reissues it with corrections', async 
     'true',
   );
   await findField(page, 'Break in minutes').fill('30');
-  await findField(page, 'Rate per hour').fill('42,00');
+  await findField(page, 'Hourly rate').fill('42,00');
   await expect(findText(page, '7.50 h × €42.00 = €315.00')).toBeVisible();
   await checkScreen(page, 'invoice-reissue');
   await findButton(page, 'Issue corrected invoice').click();

@@ -57,7 +57,9 @@ test('Requests shows urgent ones first, with counts per status, for the team or 
   ]);
   await checkScreen(page, 'requests');
 
-  await findOption(page, 'Mine').click();
+  await findButton(page, 'Whose requests: Team').click();
+  await checkScreen(page, 'requests-owner');
+  await findOption(page, /^Mine/).click();
   await expect(cards).toHaveCount(2);
   await expect(page.getByRole('tab', {name: 'Open 2'})).toBeVisible();
   await page.getByRole('tab', {name: 'Offered 1'}).click();
@@ -80,7 +82,7 @@ test('a colleague takes over a request, edits its notes, and cancels a service, 
   await findField(page, 'Notes').fill('Use the side door after 22:00.');
   await checkScreen(page, 'request-notes');
   await findButton(page, 'Save').click();
-  await expect(findText(page, 'The notes are saved.')).toBeVisible();
+  await expect(findText(page, 'Notes saved.')).toBeVisible();
   await checkScreen(page, 'request-detail');
 
   await findButton(page, 'Cancel service 2 on Fri 13 Nov').click();

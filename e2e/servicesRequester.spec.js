@@ -128,7 +128,7 @@ test('a client cancels a worked visit, and a coordinator restores it', async ({
 
   await expect(findText(page, 'Assigned', {exact: true})).toBeVisible();
   await checkScreen(page, 'service-restored');
-  await findButton(page, 'Submit hours on their behalf').click();
+  await findButton(page, 'Submit hours for them').click();
   await expect(page).toHaveURL(new RegExp(`/services/${serviceId}/hours`));
 });
 
@@ -143,7 +143,8 @@ test('a coordinator accepts an offer on the provider’s behalf', async ({
   });
   await openApp(page, fixture, coordinator, `/services/${service.id}`);
 
-  await findButton(page, 'Accept on their behalf').click();
+  await findButton(page, 'Accept for them').click();
+  await findButton(page, 'Accept').click();
 
   await expect(
     findText(page, `Offer accepted for ${provider.name}`),

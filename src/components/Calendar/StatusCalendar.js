@@ -17,7 +17,13 @@ const THEME = {calendarBackground: colors.transparent, weekVerticalMargin: 0};
 const WeekdayHeader = () => (
   <Row gap={null} aria-hidden>
     {WEEKDAY_NAMES.map(name => (
-      <Text key={name} variant="meta" numberOfLines={1} isCentered isFlexible>
+      <Text
+        key={name}
+        variant="meta"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        isCentered
+        isFlexible>
         {name}
       </Text>
     ))}

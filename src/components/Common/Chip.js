@@ -17,6 +17,7 @@ const STATE_ATTRIBUTES = {
  * Props:
  * - label, icon, count, isSelected, isDisabled, onPress
  * - role: button (default), tab, radio or checkbox
+ * - hasChevron: for a chip that opens a sheet
  * - isFlexible: shares the width of a Row
  */
 const Chip = ({
@@ -27,6 +28,7 @@ const Chip = ({
   isSelected = false,
   isDisabled,
   isFlexible,
+  hasChevron,
   style,
   children,
   ...props
@@ -50,6 +52,7 @@ const Chip = ({
         variant="control"
         color={color}
         numberOfLines={1}
+        adjustsFontSizeToFit={isFlexible}
         style={styles.label}>
         {label}
       </Text>
@@ -61,6 +64,14 @@ const Chip = ({
         />
       )}
       {children}
+      {hasChevron && (
+        <Icon
+          name="chevron-down"
+          size={16}
+          color={color}
+          style={styles.chevron}
+        />
+      )}
     </Touchable>
   );
 };
@@ -71,6 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    minWidth: TOUCH_TARGET,
     maxWidth: 288,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: spacing.md,
@@ -81,12 +93,14 @@ const styles = StyleSheet.create({
   flexible: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: 0,
     maxWidth: '100%',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
   disabled: {opacity: 0.45},
   label: {flexShrink: 1},
+  chevron: {marginLeft: -3, marginRight: -spacing.xs},
 });
 
 export default Chip;

@@ -23,7 +23,7 @@ const EmptyState = ({icon, tone, title, message, action}) => (
         </Text>
       ) : null}
     </Column>
-    {action && <Button isCompact {...action} />}
+    {action && <Button variant="secondary" isCompact {...action} />}
   </Column>
 );
 

@@ -48,6 +48,7 @@ const SegmentedControl = ({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 2,
     borderRadius: radii.control + 2,
     backgroundColor: colors.surfaceMuted,

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {radii} from '~theme';
+import {radii, spacing} from '~theme';
 import Icon from './Icon';
 import InputFrame from './InputFrame';
 import Text from './Text';
@@ -26,7 +26,8 @@ const SelectButton = ({
       <Text
         isFlexible
         numberOfLines={2}
-        color={text ? 'textPrimary' : 'textSecondary'}>
+        color={text ? 'textPrimary' : 'textSecondary'}
+        style={styles.text}>
         {text || placeholder}
       </Text>
       <Icon name="chevron-down" />
@@ -34,6 +35,9 @@ const SelectButton = ({
   </Touchable>
 );
 
-const styles = StyleSheet.create({button: {borderRadius: radii.control}});
+const styles = StyleSheet.create({
+  button: {borderRadius: radii.control},
+  text: {marginVertical: spacing.xs},
+});
 
 export default SelectButton;

@@ -1,31 +1,43 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {tones} from '~theme';
 import {useIsWide} from '~utils/useIsWide';
 import Card from './Card';
+import ChipRow from './ChipRow';
 import Column from './Column';
 import IconTile from './IconTile';
 import Row from './Row';
 import Text from './Text';
 
+const MIN_WIDTH_FOR_ICONS = 1200;
+
 /**
- * Key figures: two per row on a phone, one row on a wide screen.
+ * Key figures in one row. On a phone, a row of more than two scrolls.
  *
  * Props: stats (`{label, value, caption, icon, tone, onPress}`).
  */
 const StatCards = ({stats}) => {
-  const isWide = useIsWide();
+  const {width, fontScale} = useWindowDimensions();
+  const isLarge = width >= MIN_WIDTH_FOR_ICONS;
+  const isScrollable = !useIsWide() && stats.length > 2;
+  const Container = isScrollable ? ChipRow : Row;
   return (
-    <Row gap="md" align="stretch" isWrapping>
+    <Container
+      align="stretch"
+      isWrapping={!isScrollable}
+      gap={isScrollable ? 'sm' : 'md'}>
       {stats.map(({label, value, caption, icon, tone, onPress}) => (
         <Card
           key={label}
           onPress={onPress}
-          style={isWide ? styles.wideCard : styles.card}>
-          <Row align="flex-start">
-            <Column isFlexible>
+          style={[
+            {minWidth: 124 * fontScale},
+            !isScrollable && styles.flexible,
+          ]}>
+          <Row align="flex-start" justify="space-between">
+            <Column style={styles.figure}>
               <Text variant="meta">{label}</Text>
               <Text
-                variant={isWide ? 'title' : 'section'}
+                variant={isLarge ? 'title' : 'section'}
                 color={tones[tone]?.text}>
                 {value}
               </Text>
@@ -35,17 +47,17 @@ const StatCards = ({stats}) => {
                 </Text>
               ) : null}
             </Column>
-            {isWide && icon && <IconTile icon={icon} tone={tone} />}
+            {isLarge && icon && <IconTile icon={icon} tone={tone} />}
           </Row>
         </Card>
       ))}
-    </Row>
+    </Container>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1, flexBasis: '40%'},
-  wideCard: {flexGrow: 1, flexBasis: 210},
+  flexible: {flex: 1},
+  figure: {flexShrink: 1},
 });
 
 export default StatCards;

@@ -1,6 +1,5 @@
 import {useWatch} from 'react-hook-form';
 import Chip from '~components/Common/Chip';
-import ChipRow from '~components/Common/ChipRow';
 import Column from '~components/Common/Column';
 import ConfirmSheet from '~components/Common/ConfirmSheet';
 import OptionRow from '~components/Common/OptionRow';
@@ -34,7 +33,7 @@ const FORMATS = [
 const PeriodChips = ({form}) => {
   const {format, from, to} = useWatch({control: form.control});
   return (
-    <ChipRow role="radiogroup" aria-label="Period">
+    <Row isWrapping role="radiogroup" aria-label="Period">
       {listPeriodPresets(useToday()).map(({label, ...period}) => (
         <Chip
           key={label}
@@ -44,7 +43,7 @@ const PeriodChips = ({form}) => {
           onPress={() => form.reset({format, ...period})}
         />
       ))}
-    </ChipRow>
+    </Row>
   );
 };
 

@@ -89,10 +89,13 @@ function getLabelValues(event) {
   };
 }
 
-function listDetailLines(details) {
+function listDetailLines({type, providerName, details}) {
   const {reason, added, removed, confirmed, reopenedCount, cancelledCount} =
     details;
   return [
+    type === 'request.create' &&
+      providerName &&
+      `Preferred provider: ${providerName}`,
     reason && `“${reason}”`,
     added?.length && `Added: ${added.join(', ')}`,
     removed?.length && `Removed: ${removed.join(', ')}`,
@@ -110,7 +113,7 @@ export function describeEvent(event) {
     icon,
     tone,
     title: label.replace(/\{(\w+)\}/g, (_, name) => values[name]),
-    detailLines: listDetailLines(event.details),
+    detailLines: listDetailLines(event),
     actorLabel: event.actorId
       ? event.actorName || ROLE_LABELS[event.actorRole]
       : 'Automatic',

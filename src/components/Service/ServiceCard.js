@@ -40,7 +40,7 @@ const ServiceCard = ({
             <Text variant="cardTitle">{formatTimeRange(service)}</Text>
             {pill}
           </Row>
-          <Text numberOfLines={2}>{subtitle}</Text>
+          <Text>{subtitle}</Text>
         </Column>
       </Row>
       {tags ? (

@@ -23,7 +23,7 @@ const EditContactForm = ({contact}) => {
       id: contact.id,
       ...pickChangedValues(values, defaultValues),
     }),
-    successMessage: 'The contact is saved.',
+    successMessage: 'Contact saved.',
     onSuccess: useGoBack(),
   });
   return (

@@ -64,7 +64,7 @@ const HoursScreen = ({route}) => {
           refusal ? (
             <EmptyState
               {...refusal}
-              action={{label: 'Go back', variant: 'secondary', onPress: goBack}}
+              action={{label: 'Go back', onPress: goBack}}
             />
           ) : (
             <Skeleton />

@@ -1,22 +1,28 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import Button from '~components/Common/Button';
-import Section from '~components/Common/Section';
+import Column from '~components/Common/Column';
+import DateRangeSheet from '~components/Common/DateRangeSheet';
+import Row from '~components/Common/Row';
 import ExportSheet from '~components/Document/ExportSheet';
 import BillingNotice from '~components/Invoice/BillingNotice';
 import InvoiceCard from '~components/Invoice/InvoiceCard';
 import PagedList from '~components/Layout/PagedList';
 import TabScreen from '~components/Layout/TabScreen';
-import {useUser} from '~context/SessionContext';
+import {useToday, useUser} from '~context/SessionContext';
 import {formatDate} from '~domain/dates';
 import {useOpenTab} from '~hooks/useAppNavigation';
 import {useDebouncedValue} from '~hooks/useDebouncedValue';
 import {useInvoices, useInvoiceSummary} from '~hooks/useInvoices';
+import {spacing} from '~theme';
+import {listPeriodPresets} from '~utils/periods';
+import {useIsWide} from '~utils/useIsWide';
 import InvoiceFilters from './components/InvoiceFilters';
 import InvoiceStats from './components/InvoiceStats';
-import PeriodSheet from './components/PeriodSheet';
-import WeekChart from './components/WeekChart';
+import WeekChart, {sumWeek} from './components/WeekChart';
 
 const NO_FILTER = {search: ''};
+const DATE_LABELS = {from: 'Issued from', to: 'Issued until'};
 
 function buildEmptyState({user, isFiltered, hasDrafts, setFilter, openTab}) {
   if (isFiltered) {
@@ -26,7 +32,6 @@ function buildEmptyState({user, isFiltered, hasDrafts, setFilter, openTab}) {
       message: 'Try another search, status or period.',
       action: {
         label: 'Clear filters',
-        variant: 'secondary',
         onPress: () => setFilter(NO_FILTER),
       },
     };
@@ -35,7 +40,7 @@ function buildEmptyState({user, isFiltered, hasDrafts, setFilter, openTab}) {
     icon: 'file-document-outline',
     title: 'No invoices yet',
     message,
-    action: {label, variant: 'secondary', onPress},
+    action: {label, onPress},
   });
   if (user.status === 'pending') {
     return createState(
@@ -67,9 +72,11 @@ function buildEmptyState({user, isFiltered, hasDrafts, setFilter, openTab}) {
 /** The Invoices tab of every role: totals, amounts per week, and the filtered list. */
 const InvoicesScreen = ({navigation}) => {
   const user = useUser();
+  const today = useToday();
   const openTab = useOpenTab();
   const [filter, setFilter] = useState(NO_FILTER);
   const [sheet, setSheet] = useState(null);
+  const [isChartVisible, setIsChartVisible] = useState(useIsWide());
   const search = useDebouncedValue(filter.search.trim()) || undefined;
   const query = useInvoices({...filter, search});
   const {data: summary} = useInvoiceSummary();
@@ -78,6 +85,7 @@ const InvoicesScreen = ({navigation}) => {
   const isFiltered = Boolean(search) || Object.values(filter).some(Boolean);
   const hasDrafts = Number(summary?.unbilled.hours) > 0;
   const hasContent = isFiltered || hasDrafts || query.data?.items.length > 0;
+  const hasChart = summary?.weeks.some(week => sumWeek(week) > 0);
   const runAction = {
     label: 'Run invoicing',
     icon: 'file-document-plus-outline',
@@ -88,32 +96,36 @@ const InvoicesScreen = ({navigation}) => {
     <>
       <BillingNotice />
       {hasContent && summary && (
-        <>
-          <InvoiceStats
-            summary={summary}
-            onSelect={status => setFilter({...NO_FILTER, status})}
-          />
-          <WeekChart weeks={summary.weeks} />
-        </>
+        <InvoiceStats
+          summary={summary}
+          onSelect={status => setFilter({...NO_FILTER, status})}
+        />
       )}
       {hasContent && (
-        <Section
-          title={user.role === 'agency' ? 'All invoices' : 'Your invoices'}
-          gap="sm"
-          action={
+        <Column gap="sm">
+          <Row justify="space-between" isWrapping style={styles.actions}>
+            {hasChart && (
+              <Button
+                variant="link"
+                icon="chart-bar"
+                label={isChartVisible ? 'Hide chart' : 'Show chart'}
+                onPress={() => setIsChartVisible(!isChartVisible)}
+              />
+            )}
             <Button
               variant="link"
               icon="download"
               label="Download all"
               onPress={() => setSheet('export')}
             />
-          }>
+          </Row>
+          {hasChart && isChartVisible && <WeekChart weeks={summary.weeks} />}
           <InvoiceFilters
             filter={filter}
             onChange={updateFilter}
             onPeriodPress={() => setSheet('period')}
           />
-        </Section>
+        </Column>
       )}
     </>
   );
@@ -137,8 +149,11 @@ const InvoicesScreen = ({navigation}) => {
         })}
       />
       {sheet === 'period' && (
-        <PeriodSheet
-          period={filter}
+        <DateRangeSheet
+          title="Period"
+          presets={listPeriodPresets(today)}
+          labels={DATE_LABELS}
+          filter={filter}
           onChange={updateFilter}
           onClose={() => setSheet(null)}
         />
@@ -153,5 +168,7 @@ const InvoicesScreen = ({navigation}) => {
     </TabScreen>
   );
 };
+
+const styles = StyleSheet.create({actions: {marginVertical: -spacing.xs}});
 
 export default InvoicesScreen;

@@ -23,7 +23,7 @@ const NotificationSettingsScreen = () => {
         {settings => (
           <Section
             title="Send me an e-mail for"
-            description={`Mail goes to ${email}. Everything also appears behind the bell.`}>
+            description={`E-mail goes to ${email}. Everything also appears behind the bell.`}>
             <ListCard>
               {Object.entries(CATEGORIES)
                 .filter(([, category]) => category[descriptionKey])

@@ -30,7 +30,7 @@ const NotificationsScreen = ({navigation}) => {
             <Button
               variant="link"
               icon="cog-outline"
-              label="Mail settings"
+              label="Settings"
               onPress={() => navigation.navigate('NotificationSettings')}
             />
             {unreadCount > 0 && (

@@ -1,3 +1,4 @@
+import AccountStatusView from '~components/Account/AccountStatusView';
 import EmptyState from '~components/Common/EmptyState';
 import Content from '~components/Layout/Content';
 import Screen from '~components/Layout/Screen';
@@ -55,6 +56,13 @@ const OrganisationScreen = ({route}) => {
   const user = useUser();
   const openTab = useOpenTab();
   const institutionId = route.params?.institutionId ?? user.institutionId;
+  if (user.status === 'blocked') {
+    return (
+      <Screen title="Organisation">
+        <AccountStatusView />
+      </Screen>
+    );
+  }
   return institutionId ? (
     <InstitutionScreen id={institutionId} />
   ) : (

@@ -9,10 +9,7 @@ import {useProfileForm} from './useProfileForm';
 /** Edits what a provider's invoices print. Replacing the IBAN asks for the password. */
 const BillingDetailsScreen = () => {
   const storedIban = useUser().providerProfile.iban;
-  const form = useProfileForm(
-    billingDetailsSchema,
-    'Your billing details have been saved.',
-  );
+  const form = useProfileForm(billingDetailsSchema, 'Billing details saved.');
   const iban = useWatch({control: form.control, name: 'providerProfile.iban'});
   return (
     <FormScreen

@@ -6,10 +6,7 @@ import {useProfileForm} from './useProfileForm';
 
 /** Edits a client's home address and the name on their invoices. */
 const HomeAddressScreen = () => {
-  const form = useProfileForm(
-    homeAddressSchema,
-    'Your address has been saved.',
-  );
+  const form = useProfileForm(homeAddressSchema, 'Address saved.');
   return (
     <FormScreen
       form={form}

@@ -7,10 +7,7 @@ import {useProfileForm} from './useProfileForm';
 /** Edits the user's name and phone number. */
 const PersonalDetailsScreen = () => {
   const {role, email} = useUser();
-  const form = useProfileForm(
-    personalDetailsSchema,
-    'Your details have been saved.',
-  );
+  const form = useProfileForm(personalDetailsSchema, 'Details saved.');
   return (
     <FormScreen form={form} title="Name and phone" subtitle={email}>
       <ContactFields

@@ -8,10 +8,7 @@ import {useProfileForm} from './useProfileForm';
 /** Edits a provider's qualifications, registration number and default rate. */
 const QualificationsScreen = () => {
   const {agencyName, providerProfile} = useUser();
-  const form = useProfileForm(
-    workDetailsSchema,
-    'Your qualifications have been saved.',
-  );
+  const form = useProfileForm(workDetailsSchema, 'Qualifications saved.');
   return (
     <FormScreen form={form} title="Qualifications and rate">
       <Notice

@@ -7,10 +7,12 @@ import Footer from '~components/Layout/Footer';
 import PagedList from '~components/Layout/PagedList';
 import {getReadableData} from '~components/Layout/QueryView';
 import Screen from '~components/Layout/Screen';
+import {getServiceNoun} from '~components/Service/getServiceNoun';
 import {useUser} from '~context/SessionContext';
 import {groupBy} from '~domain/groupBy';
 import {useRequest} from '~hooks/useRequests';
 import {useServices} from '~hooks/useServices';
+import {capitalizeText} from '~utils/format';
 import CancellationSheet from './components/CancellationSheet';
 import RequestCard from './components/RequestCard';
 import RequestDateCard from './components/RequestDateCard';
@@ -64,7 +66,7 @@ const RequestDetailScreen = ({navigation, route}) => {
                 canCancelRest && (() => setCancellation({isCopied: true}))
               }
             />
-            <Section title="Services" />
+            <Section title={`${capitalizeText(getServiceNoun(user))}s`} />
           </>
         }
         renderItem={({id: date, services}) => (

@@ -1,3 +1,4 @@
+import {getServiceNoun} from '~components/Service/getServiceNoun';
 import {formatDateRange} from '~domain/dates';
 import {LEVEL_LABELS} from '~domain/labels';
 import {countWeeks} from '~domain/occurrences';
@@ -18,7 +19,7 @@ export const WEEKDAY_NAMES = [
 
 /** Returns "3 services", or "3 visits" for a client. */
 export const formatServiceCount = (count, role) =>
-  formatCount(count, role === 'client' ? 'visit' : 'service');
+  formatCount(count, getServiceNoun({role}));
 
 /** Names the requested unit or client as a user with `role` knows it. */
 export function formatRequestTitle(request, role) {

@@ -27,9 +27,5 @@ export function formatOfferDeadline({offerExpiresAt}, today) {
 export const formatProviderName = service =>
   service.providerName || 'Care provider';
 
-/** Home care clients speak of a visit. */
-export const getServiceNoun = user =>
-  user.role === 'client' ? 'visit' : 'service';
-
 export const ASSIGNED_MESSAGE =
   'The service is yours. Find it in your schedule.';

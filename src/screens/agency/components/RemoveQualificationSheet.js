@@ -28,7 +28,7 @@ const RemoveQualificationSheet = ({name, qualifications, onClose}) => {
         previousQualifications: qualifications,
         qualifications: qualifications.filter(other => other !== name),
       }}
-      successMessage={`${name} was removed.`}
+      successMessage={`${name} is removed.`}
       onError={showRefusal}
       onClose={onClose}>
       {refusalMessage ? (

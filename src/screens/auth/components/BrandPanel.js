@@ -1,5 +1,5 @@
 import {Fragment} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Column from '~components/Common/Column';
 import Icon from '~components/Common/Icon';
 import Logo from '~components/Common/Logo';
@@ -27,6 +27,8 @@ const STEPS = [
   },
 ];
 const STEP_ICON_SIZE = 44;
+// In a shorter window the steps would push Register out of view.
+const MIN_HEIGHT_FOR_STEPS = 740;
 
 const StepIcon = ({icon}) => (
   <View style={styles.stepIcon}>
@@ -72,6 +74,7 @@ const StepList = () => (
 /** Says what Curashift is: beside the form on a wide screen, and above it on a phone. */
 const BrandPanel = () => {
   const isWide = useIsWide();
+  const hasStepRow = useWindowDimensions().height >= MIN_HEIGHT_FOR_STEPS;
   return (
     <View
       style={[styles.panel, isWide ? styles.widePanel : styles.narrowPanel]}>
@@ -84,7 +87,7 @@ const BrandPanel = () => {
           style={isWide ? styles.wideHeadline : styles.headline}>
           {'The right carer\nfor every shift.'}
         </Text>
-        {isWide ? <StepList /> : <StepRow />}
+        {isWide ? <StepList /> : hasStepRow && <StepRow />}
       </View>
       {isWide && (
         <Text color="textOnPrimaryMuted">

@@ -50,9 +50,12 @@ const ContactCard = ({contact, isSelected, onPress}) => {
       <Row gap="md">
         <ContactAvatar contact={contact} />
         <Column isFlexible>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {getContactName(contact)}
-          </Text>
+          <Row>
+            <Text variant="cardTitle" numberOfLines={2} isFlexible>
+              {getContactName(contact)}
+            </Text>
+            <Pill status={contact.status} />
+          </Row>
           <Text variant="meta" numberOfLines={1}>
             {joinParts(
               contact.city,
@@ -60,7 +63,6 @@ const ContactCard = ({contact, isSelected, onPress}) => {
             ) || 'No details yet'}
           </Text>
         </Column>
-        <Pill status={contact.status} />
       </Row>
       {tags.length > 0 && (
         <Row isWrapping style={styles.tags}>

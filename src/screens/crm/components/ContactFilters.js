@@ -20,6 +20,7 @@ const QualificationChip = ({value, onChange}) => {
         icon={QUALIFICATION_ICON}
         label={value ?? 'Qualification'}
         isSelected={Boolean(value)}
+        hasChevron
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

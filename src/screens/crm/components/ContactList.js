@@ -17,7 +17,6 @@ function buildEmptyState({filter, counts, ...handlers}) {
       message: 'They appear here when they register. You can also add one.',
       action: {
         label: `Add ${type}`,
-        variant: 'secondary',
         onPress: handlers.onAddContact,
       },
     };
@@ -35,7 +34,7 @@ function buildEmptyState({filter, counts, ...handlers}) {
     icon: 'account-search-outline',
     title: `No matching ${type}s`,
     message: 'Check the spelling, or try fewer filters.',
-    action: {...action, variant: 'secondary'},
+    action,
   };
 }
 

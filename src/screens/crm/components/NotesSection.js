@@ -21,7 +21,7 @@ const NewNoteSheet = ({contactId, onClose}) => {
     mutation: useCreateNote(),
     defaultValues: {text: ''},
     buildVariables: ({text}) => ({id: contactId, text}),
-    successMessage: 'The note is saved.',
+    successMessage: 'Note saved.',
     onSuccess: onClose,
   });
   return (
@@ -51,7 +51,7 @@ const DeletionSheet = ({note, onClose}) => {
       isDestructive
       mutation={deletion}
       variables={note}
-      successMessage="The note is deleted."
+      successMessage="Note deleted."
       onClose={onClose}
     />
   );

@@ -2,28 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import Button from '~components/Common/Button';
 import Pill from '~components/Common/Pill';
-import MutationSheet from '~components/Form/MutationSheet';
+import AcceptanceSheet from '~components/Service/AcceptanceSheet';
 import {useNow} from '~context/SessionContext';
-import {describeService} from '~domain/labels';
 import {canSubmitHours} from '~domain/serviceStatus';
-import {useAcceptOffer} from '~hooks/useServices';
 import {getContactName} from '../contactLabels';
 import ServiceSection from './ServiceSection';
-
-const AcceptanceSheet = ({service, providerName, onClose}) => {
-  const acceptance = useAcceptOffer();
-  return (
-    <MutationSheet
-      title={`Accept for ${providerName}?`}
-      message={`${describeService(service)}\n\nAccept only what they have agreed to. The service is assigned to them, and its history names you.`}
-      confirmLabel="Accept"
-      mutation={acceptance}
-      variables={{id: service.id, version: service.version}}
-      successMessage={`The service is assigned to ${providerName}.`}
-      onClose={onClose}
-    />
-  );
-};
 
 /**
  * A provider's offers and assigned services, where a coordinator accepts and submits hours for them.

@@ -24,14 +24,14 @@ const STATUS_OPTIONS = [
 const InvoiceFilters = ({filter, onChange, onPeriodPress}) => {
   const today = useToday();
   const hasPeriod = Boolean(filter.from || filter.to);
-  const periodLabel = findPeriodPreset(filter, today)?.label ?? 'Own dates';
+  const periodLabel = findPeriodPreset(filter, today)?.label ?? 'Custom';
   return (
     <>
       <Row align="stretch">
         <Column isFlexible>
           <SearchInput
             label="Search invoices"
-            placeholder="Number or name"
+            placeholder="Number, name"
             maxLength={LIMITS.nameLength}
             value={filter.search}
             onChangeText={search => onChange({search})}
@@ -41,6 +41,7 @@ const InvoiceFilters = ({filter, onChange, onPeriodPress}) => {
           icon="calendar"
           label={hasPeriod ? periodLabel : 'Period'}
           isSelected={hasPeriod}
+          hasChevron
           onPress={onPeriodPress}
         />
       </Row>

@@ -30,7 +30,7 @@ const InvoiceStats = ({summary, onSelect}) => {
           label: 'Not yet invoiced',
           icon: 'file-clock-outline',
           value: formatMoney(summary.unbilled.amount),
-          caption: `${Number(summary.unbilled.hours)} h, excl. VAT`,
+          caption: `${summary.unbilled.hours} h, excl. VAT`,
           onPress: () => onSelect('draft'),
         },
       ]}

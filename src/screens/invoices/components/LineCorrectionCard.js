@@ -38,7 +38,7 @@ const CorrectionFields = ({form, row: {index, values, preview}}) => (
         <TextField
           form={form}
           name={`lines.${index}.rate`}
-          label="Rate per hour"
+          label="Hourly rate"
           type="decimal"
           icon="currency-eur"
         />

@@ -14,7 +14,7 @@ const SERIES = [
   {key: 'unbilled', label: 'Draft', backgroundColor: colors.accent},
 ];
 
-const sumWeek = week => Number(week.invoiced) + Number(week.unbilled);
+export const sumWeek = week => Number(week.invoiced) + Number(week.unbilled);
 
 /** Returns "640", "1.3k", "24k" or "1.2M". */
 function formatCompactAmount(amount) {
@@ -65,15 +65,12 @@ const Bar = ({week, maxAmount}) => {
 };
 
 /**
- * Stacked bars of the amounts per week of work. Renders nothing if all are zero.
+ * Stacked bars of the amounts per week of work. At least one must be above zero.
  *
  * Props: weeks (`{periodStart, invoiced, unbilled}`).
  */
 const WeekChart = ({weeks}) => {
   const maxAmount = Math.max(...weeks.map(sumWeek));
-  if (maxAmount <= 0) {
-    return null;
-  }
   return (
     <Card>
       <Row justify="space-between" isWrapping>

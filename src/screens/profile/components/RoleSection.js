@@ -80,7 +80,7 @@ const AdminSection = ({institutionName, institutionStatus, agencyName}) => (
         screen="Organisation"
         icon={LEVEL_ICONS.institution}
         title="Organisation"
-        subtitle="Locations, departments, planners and rates"
+        subtitle="Locations, departments, rates and team"
       />
     </ListCard>
   </Section>

@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import ReasonSheet from '~components/Form/ReasonSheet';
+import {getServiceNoun} from '~components/Service/getServiceNoun';
+import {useUser} from '~context/SessionContext';
 import {formatDate} from '~domain/dates';
 import {formatCount} from '~domain/text';
 import {useCancelRequest} from '~hooks/useRequests';
@@ -7,27 +9,31 @@ import {useCancelService} from '~hooks/useServices';
 
 const NOTIFICATION_TEXT = 'Anyone who was coming is told.';
 
-function describeCancellation({cancellableCount}, {service, date, isCopied}) {
+function describeCancellation(
+  {cancellableCount},
+  {service, date, isCopied},
+  noun,
+) {
   if (service) {
     return {
-      title: 'Cancel one service?',
+      title: `Cancel one ${noun}?`,
       message: service.providerName
-        ? `${service.providerName} is told not to come on ${formatDate(service.date)}. The other services stay.`
-        : `One person fewer is requested on ${formatDate(service.date)}. The other services stay.`,
-      submitLabel: 'Cancel service',
+        ? `${service.providerName} is told not to come on ${formatDate(service.date)}. The other ${noun}s stay.`
+        : `One person fewer is requested on ${formatDate(service.date)}. The other ${noun}s stay.`,
+      submitLabel: `Cancel ${noun}`,
     };
   }
   if (date) {
     return {
       title: `Cancel ${formatDate(date)}?`,
-      message: `Every service of this request on that date is cancelled. ${NOTIFICATION_TEXT}`,
+      message: `Every ${noun} of this request on that date is cancelled. ${NOTIFICATION_TEXT}`,
       submitLabel: 'Cancel date',
     };
   }
   const subject = formatCount(
     cancellableCount,
-    'service that has not started is',
-    'services that have not started are',
+    `${noun} that has not started is`,
+    `${noun}s that have not started are`,
   );
   const message = `${subject} cancelled. ${NOTIFICATION_TEXT}`;
   return isCopied
@@ -39,7 +45,7 @@ function describeCancellation({cancellableCount}, {service, date, isCopied}) {
     : {
         title: 'Cancel this request?',
         message,
-        submitLabel: `Cancel ${formatCount(cancellableCount, 'service')}`,
+        submitLabel: `Cancel ${formatCount(cancellableCount, noun)}`,
       };
 }
 
@@ -52,12 +58,14 @@ function describeCancellation({cancellableCount}, {service, date, isCopied}) {
  */
 const CancellationSheet = ({request, target, onClose}) => {
   const navigation = useNavigation();
+  const noun = getServiceNoun(useUser());
   const cancelRequest = useCancelRequest();
   const cancelService = useCancelService();
   const {service, date, isCopied} = target;
   return (
     <ReasonSheet
-      {...describeCancellation(request, target)}
+      {...describeCancellation(request, target, noun)}
+      dismissLabel="Keep it"
       mutation={service ? cancelService : cancelRequest}
       variables={
         service
@@ -65,7 +73,7 @@ const CancellationSheet = ({request, target, onClose}) => {
           : {id: request.id, date}
       }
       successMessage={({cancelledCount = 1}) =>
-        `${formatCount(cancelledCount, 'service')} cancelled.`
+        `${formatCount(cancelledCount, noun)} cancelled.`
       }
       onSuccess={() =>
         isCopied &&

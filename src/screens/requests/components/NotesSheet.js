@@ -15,7 +15,7 @@ const NotesSheet = ({request: {id, level, notes}, onClose}) => {
     mutation: useEditRequestNotes(),
     defaultValues: {level, notes},
     buildVariables: values => ({id, ...values}),
-    successMessage: 'The notes are saved.',
+    successMessage: 'Notes saved.',
     onSuccess: onClose,
   });
   return (

@@ -2,11 +2,10 @@ import {useState} from 'react';
 import Button from '~components/Common/Button';
 import ListCard from '~components/Common/ListCard';
 import ListRow from '~components/Common/ListRow';
-import MutationSheet from '~components/Form/MutationSheet';
+import TakeOverSheet from '~components/Service/TakeOverSheet';
 import {useUser} from '~context/SessionContext';
 import {formatMoney} from '~domain/money';
 import {formatCount} from '~domain/text';
-import {useTakeOverRequest} from '~hooks/useRequests';
 import {joinParts} from '~utils/format';
 import NotesSheet from './NotesSheet';
 
@@ -17,7 +16,6 @@ import NotesSheet from './NotesSheet';
  */
 const RequestFacts = ({request, canChange, onCancelAndCopy}) => {
   const user = useUser();
-  const takeOver = useTakeOverRequest();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const requesterName = request.requesterName || 'A colleague';
@@ -76,13 +74,9 @@ const RequestFacts = ({request, canChange, onCancelAndCopy}) => {
         <NotesSheet request={request} onClose={closeSheet} />
       )}
       {openSheet === 'takeOver' && (
-        <MutationSheet
-          title="Take over this request?"
-          message={`You become its requester: you get its messages, and you can edit its notes or cancel it. ${requesterName} is told.`}
-          confirmLabel="Take over"
-          mutation={takeOver}
-          variables={request}
-          successMessage="The request is yours now."
+        <TakeOverSheet
+          requestId={request.id}
+          requesterName={request.requesterName}
           onClose={closeSheet}
         />
       )}

@@ -1,23 +1,36 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet} from 'react-native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import Chip from '~components/Common/Chip';
 import ChipRow from '~components/Common/ChipRow';
-import Column from '~components/Common/Column';
-import SegmentedControl from '~components/Common/SegmentedControl';
+import OptionSheet from '~components/Common/OptionSheet';
+import Row from '~components/Common/Row';
 import PagedList from '~components/Layout/PagedList';
 import InstitutionChecklist from '~components/Unit/InstitutionChecklist';
 import {useUser} from '~context/SessionContext';
 import {REQUEST_STATUSES} from '~domain/schemas/requests';
 import {DEFAULT_REQUEST_FILTER, useRequests} from '~hooks/useRequests';
+import {colors} from '~theme';
 import {capitalizeText} from '~utils/format';
 import {useIsWide} from '~utils/useIsWide';
 import AccountNotice from './AccountNotice';
 import RequestCard from './RequestCard';
 import UpcomingVisits from './UpcomingVisits';
 
+const OWNER_TITLE = 'Whose requests';
 const OWNER_OPTIONS = [
-  {value: false, label: 'Team', icon: 'account-multiple-outline'},
-  {value: true, label: 'Mine', icon: 'account-outline'},
+  {
+    value: false,
+    label: 'Team',
+    description: 'Yours and those of your colleagues',
+    icon: 'account-multiple-outline',
+  },
+  {
+    value: true,
+    label: 'Mine',
+    description: 'Those that you sent or took over',
+    icon: 'account-outline',
+  },
 ];
 
 const EMPTY_MESSAGES = {
@@ -38,6 +51,8 @@ const RequestList = ({filter, onFilterChange, action}) => {
   const navigation = useNavigation();
   const isClient = useUser().role === 'client';
   const isWide = useIsWide();
+  const [isPickingOwner, setIsPickingOwner] = useState(false);
+  const owner = OWNER_OPTIONS[filter.mine ? 1 : 0];
   const query = useRequests(filter);
   // Keeps the counts on the chips while another status loads.
   const defaultQuery = useRequests({
@@ -54,21 +69,24 @@ const RequestList = ({filter, onFilterChange, action}) => {
     <>
       <AccountNotice />
       {isClient ? <UpcomingVisits /> : <InstitutionChecklist />}
-      <Column gap="md" style={isWide && !isClient && styles.wideFilters}>
+      <ChipRow align="flex-start">
         {!isClient && (
-          <SegmentedControl
-            label="Whose requests"
-            role="radio"
-            options={OWNER_OPTIONS}
-            value={filter.mine}
-            style={isWide && styles.wideOwnerControl}
-            onChange={mine => onFilterChange({mine})}
-          />
+          <>
+            <Chip
+              label={owner.label}
+              aria-label={`${OWNER_TITLE}: ${owner.label}`}
+              isSelected={owner.value}
+              hasChevron
+              onPress={() => setIsPickingOwner(true)}
+            />
+            <View style={styles.separator} />
+          </>
         )}
-        <ChipRow
+        <Row
           role="tablist"
           aria-label="Status"
-          isFlexible={isWide && !isClient}>
+          isWrapping={isWide}
+          isFlexible={isWide}>
           {statuses.map(status => (
             <Chip
               key={status}
@@ -79,39 +97,55 @@ const RequestList = ({filter, onFilterChange, action}) => {
               onPress={() => onFilterChange({status})}
             />
           ))}
-        </ChipRow>
-      </Column>
+        </Row>
+      </ChipRow>
     </>
   );
 
   return (
-    <PagedList
-      query={query}
-      header={header}
-      wideColumnCount={2}
-      renderItem={request => (
-        <RequestCard
-          request={request}
-          onPress={() => navigation.navigate('RequestDetail', {id: request.id})}
+    <>
+      <PagedList
+        query={query}
+        header={header}
+        wideColumnCount={2}
+        renderItem={request => (
+          <RequestCard
+            request={request}
+            onPress={() =>
+              navigation.navigate('RequestDetail', {id: request.id})
+            }
+          />
+        )}
+        empty={{
+          icon: 'clipboard-text-outline',
+          title: `No ${filter.status} requests`,
+          message: EMPTY_MESSAGES[filter.status],
+          action: action && {
+            label: isClient ? 'Ask for care' : 'Request a service',
+            onPress: action.onPress,
+          },
+        }}
+      />
+      {isPickingOwner && (
+        <OptionSheet
+          title={OWNER_TITLE}
+          options={OWNER_OPTIONS}
+          value={owner.value}
+          onChange={mine => onFilterChange({mine})}
+          onClose={() => setIsPickingOwner(false)}
         />
       )}
-      empty={{
-        icon: 'clipboard-text-outline',
-        title: `No ${filter.status} requests`,
-        message: EMPTY_MESSAGES[filter.status],
-        action: action && {
-          label: isClient ? 'Ask for care' : 'Request a service',
-          variant: 'secondary',
-          onPress: action.onPress,
-        },
-      }}
-    />
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  wideFilters: {flexDirection: 'row-reverse', alignItems: 'flex-start'},
-  wideOwnerControl: {width: 200},
+  separator: {
+    width: 1,
+    height: 24,
+    marginTop: 10,
+    backgroundColor: colors.border,
+  },
 });
 
 export default RequestList;

@@ -22,6 +22,7 @@ const AddressRedirect = () => {
         message={MESSAGE}
         action={{
           label: 'Add my address',
+          variant: 'primary',
           onPress: () => navigation.navigate('HomeAddress'),
         }}
       />

@@ -95,6 +95,6 @@ const RepeatFields = ({form, label}) => (
   </Field>
 );
 
-const styles = StyleSheet.create({chip: {flexBasis: 0}});
+const styles = StyleSheet.create({chip: {flexBasis: 0, paddingHorizontal: 0}});
 
 export default RepeatFields;

@@ -29,13 +29,24 @@ function listLevelOptions(units, isCoordinator) {
   return isCoordinator ? [...options, {value: 'home', label: 'Home'}] : options;
 }
 
+/** Returns why a level is disabled, or undefined if none is. */
+function describeDisabledLevels(options, role) {
+  if (!options.some(option => option.isDisabled)) {
+    return undefined;
+  }
+  return role === 'planner'
+    ? 'For a higher level, ask your admin.'
+    : 'For the other levels, add locations or departments under Organisation.';
+}
+
 /**
  * The level and the unit, kept in step. A coordinator can also choose a client's home.
  *
  * Props: form (useRequestForm), units.
  */
 const TargetFields = ({form, units}) => {
-  const isCoordinator = useUser().role === 'agency';
+  const {role} = useUser();
+  const isCoordinator = role === 'agency';
   const [level, unitId] = useWatch({
     control: form.control,
     name: ['level', 'unitId'],
@@ -43,6 +54,8 @@ const TargetFields = ({form, units}) => {
   const [isPicking, setIsPicking] = useState(false);
   const unit = units.find(({id}) => id === unitId);
   const isHome = level === 'home';
+  const options = listLevelOptions(units, isCoordinator);
+  const hints = [LEVEL_HINTS[level], describeDisabledLevels(options, role)];
 
   const changeLevel = nextLevel => {
     if (nextLevel === level) {
@@ -57,13 +70,17 @@ const TargetFields = ({form, units}) => {
   const Picker = isHome ? ClientPickerSheet : UnitPickerSheet;
 
   return (
-    <Field form={form} name="unitId" label="Level" hint={LEVEL_HINTS[level]}>
+    <Field
+      form={form}
+      name="unitId"
+      label="Level"
+      hint={hints.filter(Boolean).join(' ')}>
       {({hasError}) => (
         <Column gap="sm">
           <SegmentedControl
             label="Level"
             role="radio"
-            options={listLevelOptions(units, isCoordinator)}
+            options={options}
             value={level}
             onChange={changeLevel}
           />

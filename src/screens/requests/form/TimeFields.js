@@ -1,5 +1,5 @@
 import {useWatch} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import Chip from '~components/Common/Chip';
 import Column from '~components/Common/Column';
 import DateInput from '~components/Common/DateInput';
@@ -38,6 +38,7 @@ const TimeInput = ({value, onChange, onBlur, inputRef, ...props}) => (
  */
 const TimeFields = ({form, label}) => {
   const today = useToday();
+  const {fontScale} = useWindowDimensions();
   const [level, date, startText, endText, weekdays] = useWatch({
     control: form.control,
     name: ['level', 'date', 'start', 'end', 'repeat.weekdays'],
@@ -49,7 +50,7 @@ const TimeFields = ({form, label}) => {
 
   const renderInputs = (dateField, startField, endField) => (
     <Row isWrapping>
-      <Column style={styles.date}>
+      <Column style={[styles.date, {flexBasis: 150 * fontScale}]}>
         <DateInput
           label="Date"
           value={resolveDraftDate(
@@ -61,7 +62,7 @@ const TimeFields = ({form, label}) => {
           onChange={dateField.onChange}
         />
       </Column>
-      <Row gap="xs" style={styles.times}>
+      <Row gap="xs" style={[styles.times, {flexBasis: 182 * fontScale}]}>
         <TimeInput label="Start" style={styles.start} {...startField} />
         <Text aria-hidden>–</Text>
         <TimeInput
@@ -84,7 +85,7 @@ const TimeFields = ({form, label}) => {
     <Field form={form} name="date" label={label}>
       {dateField => (
         <Column gap="sm">
-          <Row role="radiogroup" aria-label="Time of day">
+          <Row role="radiogroup" aria-label="Time of day" isWrapping>
             {listShifts(level).map(shift => (
               <Chip
                 key={shift.label}
@@ -113,8 +114,8 @@ const TimeFields = ({form, label}) => {
 };
 
 const styles = StyleSheet.create({
-  date: {flexGrow: 3, flexBasis: 150},
-  times: {flexGrow: 1, flexBasis: 182},
+  date: {flexGrow: 3, flexShrink: 1},
+  times: {flexGrow: 1, flexShrink: 1},
   start: {flex: 3},
   end: {flex: 4.4},
 });

@@ -1,8 +1,8 @@
 import {useState} from 'react';
+import FilterSheet from '~components/Common/FilterSheet';
 import SearchInput from '~components/Common/SearchInput';
 import Text from '~components/Common/Text';
 import {LIMITS} from '~domain/constants';
-import FilterSheet from './FilterSheet';
 
 /**
  * Takes the city or postal code to filter by.

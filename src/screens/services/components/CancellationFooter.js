@@ -5,11 +5,12 @@ import Text from '~components/Common/Text';
 import MutationSheet from '~components/Form/MutationSheet';
 import ReasonSheet from '~components/Form/ReasonSheet';
 import Footer from '~components/Layout/Footer';
+import {getServiceNoun} from '~components/Service/getServiceNoun';
+import TakeOverSheet from '~components/Service/TakeOverSheet';
 import {useNow, useUser} from '~context/SessionContext';
 import {isTransitionAllowed} from '~domain/serviceStatus';
-import {useTakeOverRequest} from '~hooks/useRequests';
 import {useCancelService, useRestoreService} from '~hooks/useServices';
-import {formatProviderName, getServiceNoun} from '../serviceText';
+import {formatProviderName} from '../serviceText';
 
 function describeCancellation(service, now) {
   const hasProvider = service.status !== 'open';
@@ -73,7 +74,6 @@ const CancelAction = ({service}) => {
 };
 
 const TakeOverAction = ({service}) => {
-  const takeOver = useTakeOverRequest();
   const noun = getServiceNoun(useUser());
   const requester = service.requesterName || 'the requester';
   return (
@@ -87,13 +87,9 @@ const TakeOverAction = ({service}) => {
       }
       isDisabled={!service.isRequestInScope}
       renderSheet={closeSheet => (
-        <MutationSheet
-          title="Take over this request?"
-          message={`You replace ${requester} as the requester on all its dates. You then get its notifications and can cancel.`}
-          confirmLabel="Take over"
-          mutation={takeOver}
-          variables={{id: service.requestId}}
-          successMessage="The request is now yours."
+        <TakeOverSheet
+          requestId={service.requestId}
+          requesterName={service.requesterName}
           onClose={closeSheet}
         />
       )}

@@ -1,12 +1,13 @@
 import {useState} from 'react';
+import CandidateRow from '~components/Candidate/CandidateRow';
+import {formatCandidateName} from '~components/Candidate/describeCandidate';
 import Button from '~components/Common/Button';
 import ListCard from '~components/Common/ListCard';
 import Notice from '~components/Common/Notice';
+import OfflineHint from '~components/Common/OfflineHint';
 import SearchInput from '~components/Common/SearchInput';
 import Section from '~components/Common/Section';
 import Sheet from '~components/Common/Sheet';
-import CandidateRow from '~components/Candidate/CandidateRow';
-import {formatCandidateName} from '~components/Candidate/describeCandidate';
 import PagedList from '~components/Layout/PagedList';
 import QueryView from '~components/Layout/QueryView';
 import {useIsOnline} from '~context/ConnectionContext';
@@ -140,6 +141,7 @@ const CandidateSection = ({service}) => {
       ) : (
         isOnline && <CandidateList service={service} />
       )}
+      <OfflineHint />
     </Section>
   );
 };

@@ -1,17 +1,29 @@
 import Chip from '~components/Common/Chip';
 import ChipRow from '~components/Common/ChipRow';
+import DateRangeSheet from '~components/Common/DateRangeSheet';
 import {useToday} from '~context/SessionContext';
 import {QUALIFICATION_ICON} from '~utils/icons';
-import {formatDateFilter} from '../dateFilter';
+import {formatDateFilter, listDatePresets} from '../dateFilter';
 import AreaSheet from './AreaSheet';
-import DateRangeSheet from './DateRangeSheet';
 import QualificationSheet from './QualificationSheet';
+
+const DatesSheet = props => {
+  const today = useToday();
+  return (
+    <DateRangeSheet
+      title="Dates"
+      presets={listDatePresets(today)}
+      minDate={today}
+      {...props}
+    />
+  );
+};
 
 const CHIPS = [
   {
     name: 'Dates',
     icon: 'calendar',
-    Sheet: DateRangeSheet,
+    Sheet: DatesSheet,
     formatValue: formatDateFilter,
   },
   {
@@ -46,6 +58,7 @@ const FilterChips = ({filter, onPress}) => {
             label={text ?? chip.name}
             aria-label={text ? `${chip.name}: ${text}` : chip.name}
             isSelected={Boolean(text)}
+            hasChevron
             onPress={() => onPress(chip)}
           />
         );

@@ -10,7 +10,7 @@ const HoursButton = ({service, ...props}) => {
   const navigation = useNavigation();
   return (
     <Button
-      label={service.timesheet ? 'Correct hours' : 'Submit hours'}
+      label="Submit hours"
       requiresConnection
       onPress={() => navigation.navigate('Hours', {serviceId: service.id})}
       {...props}

@@ -63,7 +63,7 @@ const OpenServiceCard = ({service}) => {
           {service.status === 'offered' && <DeadlinePill service={service} />}
           {service.hasOverlap && <Pill tone="warning" label="Overlaps" />}
           {!service.isVerified && (
-            <Pill tone="neutral" label="Not yet verified" />
+            <Pill tone="warning" label="Not yet verified" />
           )}
         </>
       }

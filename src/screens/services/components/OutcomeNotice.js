@@ -1,7 +1,7 @@
 import Notice from '~components/Common/Notice';
+import {getServiceNoun} from '~components/Service/getServiceNoun';
 import {useUser} from '~context/SessionContext';
 import {statusTones} from '~theme';
-import {getServiceNoun} from '../serviceText';
 
 const TIMESHEET_ICONS = {
   submitted: 'clock-outline',

@@ -1,14 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import Avatar from '~components/Common/Avatar';
 import Button from '~components/Common/Button';
 import CallButton from '~components/Common/CallButton';
 import Column from '~components/Common/Column';
 import ListCard from '~components/Common/ListCard';
 import ListRow from '~components/Common/ListRow';
+import AcceptanceSheet from '~components/Service/AcceptanceSheet';
 import {useNow, useToday, useUser} from '~context/SessionContext';
 import {canSubmitHours} from '~domain/serviceStatus';
 import {useOpenTab} from '~hooks/useAppNavigation';
-import {useAcceptOffer, useReopenService} from '~hooks/useServices';
+import {useReopenService} from '~hooks/useServices';
 import {formatOfferDeadline, formatProviderName} from '../serviceText';
 import HoursButton from './HoursButton';
 
@@ -34,23 +36,25 @@ function describeProvider(service, now, today) {
     : 'Has not submitted hours yet';
 }
 
-const OfferActions = ({service: {id, version}, name, isCoordinator}) => {
+const OfferActions = ({service, name, isCoordinator}) => {
+  const {id, version} = service;
   const reopen = useReopenService();
-  const accept = useAcceptOffer();
+  const [isAccepting, setIsAccepting] = useState(false);
   return (
     <Column gap="sm">
       {isCoordinator && (
         <Button
           isCompact
-          label="Accept on their behalf"
+          label="Accept for them"
           requiresConnection
-          isLoading={accept.isPending}
-          onPress={() =>
-            accept.submit(
-              {id, version},
-              {successMessage: `Accepted for ${name}.`},
-            )
-          }
+          onPress={() => setIsAccepting(true)}
+        />
+      )}
+      {isAccepting && (
+        <AcceptanceSheet
+          service={service}
+          providerName={name}
+          onClose={() => setIsAccepting(false)}
         />
       )}
       <Button
@@ -104,7 +108,7 @@ const ProviderCard = ({service}) => {
         <HoursButton
           service={service}
           isCompact
-          label="Submit hours on their behalf"
+          label="Submit hours for them"
         />
       )
     );

@@ -1,6 +1,6 @@
-import Button from '~components/Common/Button';
-import Row from '~components/Common/Row';
-import Sheet from '~components/Common/Sheet';
+import Button from './Button';
+import Row from './Row';
+import Sheet from './Sheet';
 
 /**
  * A Sheet that applies or clears one filter.
