@@ -8,7 +8,12 @@ import {
   hashSecret,
   normalizeCode,
 } from '../../core/identifiers.js';
-import {insertRow, selectRow, updateRows} from '../../database/statements.js';
+import {
+  executeStatement,
+  insertRow,
+  selectRow,
+  updateRows,
+} from '../../database/statements.js';
 import {replaceScopes} from '../organisation/plannerScopes.js';
 
 /** Stores an invitation and returns `{id, code, expiresAt}`. Only the hash of `code` is stored. */
@@ -73,4 +78,12 @@ export function grantMembership(context, userId, grant) {
     {institutionId, hasMembership: true},
   );
   replaceScopes(context, userId, scopes);
+  // Each start without a coordinator has logged a code. The unused ones must not admit another.
+  if (grant.createdById === null) {
+    executeStatement(
+      context,
+      'DELETE FROM invitations WHERE agency_id = @agencyId AND created_by_id IS NULL',
+      {agencyId: grant.agencyId},
+    );
+  }
 }

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {registerAccount} from '../../../dev/builders.js';
 import {PASSWORD} from '../../../dev/logins.js';
+import {createContext} from '../../../server/core/context.js';
+import {initializeDefaultAgency} from '../../../server/modules/agency/createAgency.js';
 import {
   createSecondAgency,
   listMailTo,
@@ -164,4 +166,17 @@ test('the 101st registration from one IP address in an hour is refused', async t
     await registerAccount(anonymous, {role: 'planner'});
   }
   assertError(await sendRegistration(anonymous), 429, 'rate_limited');
+});
+
+test('the first coordinator’s registration revokes the codes that other starts have logged', async t => {
+  const {anonymous, server, invitationCode} = await startEmptyServer(t);
+  await registerAccount(anonymous, {
+    role: 'agency',
+    invitationCode: initializeDefaultAgency(createContext(server.dependencies)),
+  });
+  assertFieldError(
+    await sendRegistration(anonymous, {role: 'agency', invitationCode}),
+    'invitationCode',
+    /unknown, used or expired/,
+  );
 });
