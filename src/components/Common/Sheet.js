@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, shadows, spacing} from '~theme';
 import {useIsWide} from '~utils/useIsWide';
 import Column from './Column';
+import {useFocusRecovery} from './FocusScope';
 import IconButton from './IconButton';
 import Row from './Row';
 import ScrollArea from './ScrollArea';
@@ -29,6 +30,7 @@ const Sheet = ({
 }) => {
   const isWide = useIsWide();
   const {top, bottom} = useSafeAreaInsets();
+  useFocusRecovery();
   return (
     <Modal
       transparent

@@ -1,10 +1,23 @@
 import {Pressable, StyleSheet} from 'react-native';
 
+// react-native-web activates these roles with Enter only; WAI-ARIA also requires Space.
+const SPACE_KEY_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
+
+function handleSpaceKey(event, {role, disabled, onPress}) {
+  if (event.key === ' ' && SPACE_KEY_ROLES.includes(role) && !disabled) {
+    event.preventDefault();
+    if (!event.repeat) {
+      onPress(event);
+    }
+  }
+}
+
 /** A Pressable with the button role and pressed feedback. */
 const Touchable = ({style, ...props}) => (
   <Pressable
     role="button"
     style={({pressed}) => [style, pressed && styles.pressed]}
+    onKeyDown={event => handleSpaceKey(event, props)}
     {...props}
   />
 );

@@ -1,6 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
-import {KeyboardAvoidingView, Platform, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import FocusScope from '~components/Common/FocusScope';
 import {colors, radii, spacing} from '~theme';
 import {useIsWide} from '~utils/useIsWide';
 import {ContentWidthContext, useContentStyle} from './useContentStyle';
@@ -23,25 +23,19 @@ const HeaderBar = ({children}) => {
  *
  * Props: header, width (key of `contentWidths`).
  */
-const ScreenFrame = ({header, width, children}) => {
-  // A browser keeps an inactive tab behind the active one, where the Tab key would reach it.
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
-  return (
-    <ContentWidthContext value={width}>
-      <KeyboardAvoidingView
-        role="main"
-        behavior="padding"
-        style={[styles.page, isHidden && styles.hidden]}>
+const ScreenFrame = ({header, width, children}) => (
+  <ContentWidthContext value={width}>
+    <FocusScope>
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
         <HeaderBar>{header}</HeaderBar>
         {children}
       </KeyboardAvoidingView>
-    </ContentWidthContext>
-  );
-};
+    </FocusScope>
+  </ContentWidthContext>
+);
 
 const styles = StyleSheet.create({
   page: {flex: 1, backgroundColor: colors.background},
-  hidden: {visibility: 'hidden'},
   header: {
     paddingBottom: spacing.lg,
     borderBottomLeftRadius: radii.header,

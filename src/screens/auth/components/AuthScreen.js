@@ -2,6 +2,7 @@ import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Button from '~components/Common/Button';
 import Column from '~components/Common/Column';
+import FocusScope from '~components/Common/FocusScope';
 import IconButton from '~components/Common/IconButton';
 import Logo from '~components/Common/Logo';
 import Row from '~components/Common/Row';
@@ -23,45 +24,49 @@ const AuthScreen = ({title, subtitle, onBack, children}) => {
   return (
     <View style={styles.page}>
       {isWide && <BrandPanel />}
-      <KeyboardAvoidingView role="main" behavior="padding" style={styles.main}>
-        <View style={[!isWide && styles.statusBar, {height: top}]} />
-        {!isWide && onBack && (
-          <Row style={styles.header}>
-            <IconButton
-              icon="arrow-left"
-              label="Back"
-              color="textOnPrimary"
-              onPress={onBack}
-            />
-            <Logo />
-          </Row>
-        )}
-        <ScrollArea
-          contentContainerStyle={isWide && styles.centered}
-          contentStyle={{paddingBottom: bottom}}>
-          {!isWide && !onBack && <BrandPanel />}
-          <Column gap="lg" style={styles.form}>
-            {isWide && onBack && (
-              <Row>
-                <Button
-                  variant="link"
-                  icon="arrow-left"
-                  label="Back"
-                  onPress={onBack}
-                />
-              </Row>
-            )}
-            <Column gap="xs">
-              <Text variant="title" role="heading" aria-level={1}>
-                {title}
-              </Text>
-              {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
+      <FocusScope>
+        <KeyboardAvoidingView behavior="padding" style={styles.main}>
+          <View style={[!isWide && styles.statusBar, {height: top}]} />
+          {!isWide && onBack && (
+            <Row style={styles.header}>
+              <IconButton
+                icon="arrow-left"
+                label="Back"
+                color="textOnPrimary"
+                onPress={onBack}
+              />
+              <Logo />
+            </Row>
+          )}
+          <ScrollArea
+            contentContainerStyle={isWide && styles.centered}
+            contentStyle={{paddingBottom: bottom}}>
+            {!isWide && !onBack && <BrandPanel />}
+            <Column gap="lg" style={styles.form}>
+              {isWide && onBack && (
+                <Row>
+                  <Button
+                    variant="link"
+                    icon="arrow-left"
+                    label="Back"
+                    onPress={onBack}
+                  />
+                </Row>
+              )}
+              <Column gap="xs">
+                <Text variant="title" role="heading" aria-level={1}>
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text color="textSecondary">{subtitle}</Text>
+                ) : null}
+              </Column>
+              <ConnectionNotice />
+              {children}
             </Column>
-            <ConnectionNotice />
-            {children}
-          </Column>
-        </ScrollArea>
-      </KeyboardAvoidingView>
+          </ScrollArea>
+        </KeyboardAvoidingView>
+      </FocusScope>
     </View>
   );
 };
