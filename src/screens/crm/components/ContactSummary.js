@@ -88,7 +88,7 @@ const ContactSummary = ({contact}) => {
               </Text>
             </Row>
           ))}
-        </Column>{' '}
+        </Column>
         <IconButton
           icon="pencil-outline"
           label="Edit contact"
