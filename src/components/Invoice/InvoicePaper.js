@@ -1,3 +1,4 @@
+import {friendlyFormatIBAN} from 'ibantools';
 import {StyleSheet, View} from 'react-native';
 import Card from '~components/Common/Card';
 import Column from '~components/Common/Column';
@@ -117,7 +118,8 @@ const InvoicePaper = ({invoice}) => {
       !isPartial &&
       invoice.issuer.iban ? (
         <Text variant="meta" color="textPrimary" selectable>
-          Pay to {invoice.issuer.iban}, with the invoice number as reference.
+          Pay to {friendlyFormatIBAN(invoice.issuer.iban)}, with the invoice
+          number as reference.
         </Text>
       ) : null}
       {footnote ? <Text variant="meta">{footnote}</Text> : null}

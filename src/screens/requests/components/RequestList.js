@@ -14,6 +14,7 @@ import {colors} from '~theme';
 import {capitalizeText} from '~utils/format';
 import {useIsWide} from '~utils/useIsWide';
 import AccountNotice from './AccountNotice';
+import ApprovalNotice from './ApprovalNotice';
 import RequestCard from './RequestCard';
 import UpcomingVisits from './UpcomingVisits';
 
@@ -68,6 +69,7 @@ const RequestList = ({filter, onFilterChange, action}) => {
   const header = (
     <>
       <AccountNotice />
+      {isClient && <ApprovalNotice />}
       {isClient ? <UpcomingVisits /> : <InstitutionChecklist />}
       <ChipRow align="flex-start">
         {!isClient && (
