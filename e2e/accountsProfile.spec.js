@@ -19,15 +19,11 @@ import {
   expectFieldValues,
   fillFields,
 } from './support/fields.js';
+import {saveFields} from './support/steps.js';
 import {expect, test} from './support/test.js';
 
 function openRow(page, title) {
   return page.getByRole('button', {name: new RegExp(`^${title}`)}).click();
-}
-
-async function saveFields(page, valuesByLabel) {
-  await fillFields(page, valuesByLabel);
-  await findButton(page, 'Save').click();
 }
 
 test('a provider edits their details, and a new qualification awaits confirmation', async ({

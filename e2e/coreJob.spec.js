@@ -1,5 +1,5 @@
 import {extractPageTexts} from '../test/support/documents.js';
-import {findButton, findText, openApp, openTab} from './support/actions.js';
+import {findButton, findText, openTab} from './support/actions.js';
 import {chooseOption, findSendButton} from './support/requests.js';
 import {
   addUnits,
@@ -10,23 +10,12 @@ import {
   findRow,
   invitePlanner,
   issueOnlyInvoice,
+  openApprovals,
   registerInstitution,
-  registerUser,
   saveFields,
   submitFirstHours,
 } from './support/steps.js';
-import {expect, test as baseTest} from './support/test.js';
-
-const test = baseTest.extend({
-  /** Registers a user in a browser context of their own, and returns its page. */
-  createUserPage: ({createPage, emptyFixture}, provide) =>
-    provide(async (roleLabel, valuesByLabel) => {
-      const page = await createPage();
-      await openApp(page, emptyFixture, null);
-      await registerUser(page, roleLabel, valuesByLabel);
-      return page;
-    }),
-});
+import {expect, test} from './support/test.js';
 
 const buildPersonValues = name => ({
   'Full name': name,
@@ -116,6 +105,7 @@ test('the core job runs from an empty database to one PDF for both parties', asy
   await emptyFixture.setClock('2026-11-11T09:00');
   await providerPage.reload();
   await submitFirstHours(providerPage, {'Break in minutes': '30'});
+  await openApprovals(plannerPage);
   await approveOnlyTimesheet(plannerPage);
   await issueOnlyInvoice(coordinatorPage);
 
@@ -173,6 +163,7 @@ test('a home care client goes from registration to an invoice', async ({
   await emptyFixture.setClock('2026-11-12T09:00');
   await providerPage.reload();
   await submitFirstHours(providerPage);
+  await findButton(clientPage, 'Check the hours').click();
   await approveOnlyTimesheet(clientPage);
   await issueOnlyInvoice(coordinatorPage);
 

@@ -24,7 +24,7 @@ const findContact = (page, name) => page.getByRole('button', {name});
 
 test('a coordinator approves a provider, who then claims a service', async ({
   page,
-  browser,
+  createPage,
   fixture,
 }) => {
   const provider = await createProvider(fixture.coordinator, {
@@ -34,7 +34,7 @@ test('a coordinator approves a provider, who then claims a service', async ({
   await requestServices(fixture.admin, fixture.departmentA, {
     date: '2026-11-09',
   });
-  const providerPage = await browser.newPage();
+  const providerPage = await createPage();
   await openApp(providerPage, fixture, provider);
   await expect(findText(providerPage, 'Awaiting approval.')).toBeVisible();
 
@@ -53,7 +53,6 @@ test('a coordinator approves a provider, who then claims a service', async ({
   await expect(
     providerPage.getByRole('button', {name: 'Dementia care'}),
   ).toContainText('Assigned');
-  await providerPage.close();
 });
 
 test('Approve and next goes through the pending contacts of all types', async ({

@@ -1,4 +1,3 @@
-import {readFile} from 'node:fs/promises';
 import {
   downloadPdf,
   issueWeeklyInvoices,
@@ -6,19 +5,10 @@ import {
 } from '../test/support/documents.js';
 import {findButton, findField, findText, openApp} from './support/actions.js';
 import {checkScreen} from './support/checkScreen.js';
+import {captureDownload} from './support/steps.js';
 import {expect, test} from './support/test.js';
 
 const PDF_ROUTE = '**/invoices/*/pdf';
-
-async function captureDownload(page, buttonName) {
-  const downloadEvent = page.waitForEvent('download');
-  await findButton(page, buttonName).click();
-  const download = await downloadEvent;
-  return {
-    name: download.suggestedFilename(),
-    content: await readFile(await download.path()),
-  };
-}
 
 function openInvoice(page, {number}) {
   return page.getByRole('button', {name: number}).click();

@@ -28,10 +28,10 @@ const openLiveApp = (page, ...appArguments) =>
 
 test('a claim in one browser removes the service from the list in another', async ({
   page,
-  browser,
+  createPage,
   fixture,
 }) => {
-  const otherPage = await browser.newPage();
+  const otherPage = await createPage();
   await openLiveApp(page, fixture, fixture.provider);
   await openLiveApp(
     otherPage,
@@ -48,7 +48,6 @@ test('a claim in one browser removes the service from the list in another', asyn
   await findButton(otherPage, 'Claim').click();
 
   await expect(card).toBeHidden();
-  await otherPage.close();
 });
 
 test('new hours and a new invoice appear without a refresh', async ({

@@ -139,7 +139,7 @@ test('open services are filtered by dates, place and qualification', async ({
 
 test('of two providers who claim at the same time, one is told that the service was just taken', async ({
   page,
-  browser,
+  createPage,
   fixture,
 }) => {
   const providers = [
@@ -149,8 +149,7 @@ test('of two providers who claim at the same time, one is told that the service 
   const [service] = await requestServices(fixture.admin, fixture.departmentA, {
     date,
   });
-  const otherContext = await browser.newContext();
-  const pages = [page, await otherContext.newPage()];
+  const pages = [page, await createPage()];
   // Both claims are held until both are sent, so neither page hears of the other's first.
   const heldRoutes = [];
   const holdClaim = route =>
@@ -175,7 +174,6 @@ test('of two providers who claim at the same time, one is told that the service 
   await expect(findText(loserPage, TAKEN_MESSAGE)).toBeVisible();
   await findButton(loserPage, 'Back to open services').click();
   await expect(findText(loserPage, 'No open services')).toBeVisible();
-  await otherContext.close();
 });
 
 test('a provider whose open service is taken meanwhile claims another position', async ({

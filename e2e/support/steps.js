@@ -102,11 +102,11 @@ export async function submitFirstHours(page, valuesByLabel = {}) {
 
 export async function openApprovals(page) {
   await openTab(page, 'Planning');
-  await page.getByRole('tab', {name: /Approv/}).click();
+  await page.getByRole('tab', {name: 'Approvals'}).click();
 }
 
+/** Starts on Approvals. */
 export async function approveOnlyTimesheet(page) {
-  await openApprovals(page);
   await findButton(page, 'Approve').click();
   await expect(findText(page, 'No hours to approve')).toBeVisible();
 }

@@ -1,6 +1,8 @@
 import {join} from 'node:path';
 import {test as baseTest, expect} from '@playwright/test';
 import {startEmptyServer, startFixture} from '../../test/support/fixture.js';
+import {openApp} from './actions.js';
+import {registerUser} from './steps.js';
 
 const WEB_DIRECTORY = join(import.meta.dirname, '../../dist/web');
 // Chromium's own console line for a refused or failed request.
@@ -40,30 +42,41 @@ function collectErrors(context, errors) {
  * Fixtures:
  * - fixture: startFixture
  * - emptyFixture: startEmptyServer
+ * - browserErrors: those errors so far; a test that causes one removes it
  * - createPage(options): a page in a new browser context, for a further user
+ * - createUserPage(roleLabel, valuesByLabel): createPage for a user who registers on emptyFixture
  */
 export const test = baseTest.extend({
   serverOptions: [{}, {option: true}],
   fixture: defineServerFixture(startFixture),
   emptyFixture: defineServerFixture(startEmptyServer),
-  context: async ({context}, provide) => {
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  browserErrors: async ({}, provide) => {
     const errors = [];
-    collectErrors(context, errors);
-    await provide(context);
+    await provide(errors);
     expect(errors).toEqual([]);
   },
-  createPage: async ({browser}, provide) => {
+  context: async ({context, browserErrors}, provide) => {
+    collectErrors(context, browserErrors);
+    await provide(context);
+  },
+  createPage: async ({browser, browserErrors}, provide) => {
     const contexts = [];
-    const errors = [];
     await provide(async options => {
       const context = await browser.newContext(options);
       contexts.push(context);
-      collectErrors(context, errors);
+      collectErrors(context, browserErrors);
       return context.newPage();
     });
     await Promise.all(contexts.map(context => context.close()));
-    expect(errors).toEqual([]);
   },
+  createUserPage: ({createPage, emptyFixture}, provide) =>
+    provide(async (roleLabel, valuesByLabel) => {
+      const page = await createPage();
+      await openApp(page, emptyFixture, null);
+      await registerUser(page, roleLabel, valuesByLabel);
+      return page;
+    }),
 });
 
 export {expect};

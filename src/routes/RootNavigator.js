@@ -1,5 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import ErrorBoundary from '~components/Layout/ErrorBoundary';
 import {useUser} from '~context/SessionContext';
 import {colors} from '~theme';
 import {joinParts} from '~utils/format';
@@ -27,6 +28,10 @@ const renderLayout = ({state, children}) => (
   <SidebarLayout state={state}>{children}</SidebarLayout>
 );
 
+const renderErrorBoundary = ({children}) => (
+  <ErrorBoundary>{children}</ErrorBoundary>
+);
+
 /** The stack of screens that the current user can open. */
 const RootNavigator = () => {
   const user = useUser();
@@ -37,6 +42,7 @@ const RootNavigator = () => {
       documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator
         layout={renderLayout}
+        screenLayout={renderErrorBoundary}
         screenOptions={{headerShown: false}}>
         {user && <Stack.Screen name="Tabs" component={TabNavigator} />}
         {listStackScreens(user).map(({name, title, component}) => (

@@ -67,7 +67,7 @@ const FocusScope = ({children}) => {
 const styles = StyleSheet.create({
   scope: {flex: 1, outlineStyle: 'solid', outlineWidth: 0},
   // An inactive tab stays behind the active one, where the Tab key would reach it.
-  hidden: {visibility: 'hidden'},
+  hidden: {contentVisibility: 'hidden'},
 });
 
 export default Platform.OS === 'web' ? FocusScope : Fragment;

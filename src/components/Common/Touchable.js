@@ -16,12 +16,16 @@ function handleSpaceKey(event, {role, disabled, onPress}) {
 const Touchable = ({style, ...props}) => (
   <Pressable
     role="button"
-    style={({pressed}) => [style, pressed && styles.pressed]}
+    style={({pressed}) => [styles.touchable, style, pressed && styles.pressed]}
     onKeyDown={event => handleSpaceKey(event, props)}
     {...props}
   />
 );
 
-const styles = StyleSheet.create({pressed: {opacity: 0.7}});
+const styles = StyleSheet.create({
+  // The gap keeps the focus ring visible around a dark control.
+  touchable: {outlineOffset: 2},
+  pressed: {opacity: 0.7},
+});
 
 export default Touchable;

@@ -1,13 +1,10 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useState} from 'react';
-import {useFormState} from 'react-hook-form';
 import Button from '~components/Common/Button';
 import OfflineHint from '~components/Common/OfflineHint';
 import ConnectionNotice from '~components/Layout/ConnectionNotice';
 import Content from '~components/Layout/Content';
 import Footer from '~components/Layout/Footer';
 import Screen from '~components/Layout/Screen';
-import DiscardSheet from './DiscardSheet';
+import DiscardGuard from './DiscardGuard';
 
 /**
  * A Screen with scrolling fields and a fixed submit button. Leaving it with unsaved values asks first.
@@ -21,42 +18,25 @@ const FormScreen = ({
   summary,
   children,
   ...props
-}) => {
-  const navigation = useNavigation();
-  const {isDirty} = useFormState({control: form.control});
-  const [blockedAction, setBlockedAction] = useState(null);
-
-  usePreventRemove(isDirty, ({data: {action}}) =>
-    form.isSavedRef.current
-      ? navigation.dispatch(action)
-      : setBlockedAction(action),
-  );
-
-  return (
-    <Screen {...props}>
-      <Content>
-        <ConnectionNotice />
-        {children}
-      </Content>
-      <Footer>
-        {summary}
-        <OfflineHint />
-        <Button
-          label={submitLabel}
-          variant={submitVariant}
-          isLoading={form.isPending}
-          requiresConnection
-          onPress={form.submit}
-        />
-      </Footer>
-      {blockedAction && (
-        <DiscardSheet
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
-    </Screen>
-  );
-};
+}) => (
+  <Screen {...props}>
+    <Content>
+      <ConnectionNotice />
+      {children}
+    </Content>
+    <Footer>
+      {summary}
+      <OfflineHint />
+      <Button
+        label={submitLabel}
+        variant={submitVariant}
+        isLoading={form.isPending}
+        requiresConnection
+        onPress={form.submit}
+      />
+    </Footer>
+    <DiscardGuard form={form} />
+  </Screen>
+);
 
 export default FormScreen;

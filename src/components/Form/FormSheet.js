@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useFormState} from 'react-hook-form';
 import ConfirmSheet from '~components/Common/ConfirmSheet';
 import DiscardSheet from './DiscardSheet';
+import {useUnloadWarning} from './useUnloadWarning';
 
 /**
  * A short form in a sheet. Closing it with unsaved values asks first.
@@ -17,6 +18,7 @@ const FormSheet = ({
 }) => {
   const {isDirty} = useFormState({control: form.control});
   const [isDiscarding, setIsDiscarding] = useState(false);
+  useUnloadWarning(isDirty);
   return (
     <ConfirmSheet
       confirmLabel={submitLabel}

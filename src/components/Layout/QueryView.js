@@ -3,9 +3,11 @@ import Skeleton from '~components/Common/Skeleton';
 import {useIsOnline} from '~context/ConnectionContext';
 import ConnectionNotice from './ConnectionNotice';
 
+const isUnreadable = error => error?.status === 403 || error?.status === 404;
+
 /** Returns the data of `query`, or undefined once the server has answered that the user may no longer read it. */
 export function getReadableData({data, error}) {
-  return error?.status === 403 || error?.status === 404 ? undefined : data;
+  return isUnreadable(error) ? undefined : data;
 }
 
 /**
@@ -29,6 +31,15 @@ const QueryView = ({query, hasNotice = true, children}) => {
   }
   if (!query.isError) {
     return <Skeleton rowCount={hasNotice ? 3 : 1} />;
+  }
+  if (isUnreadable(query.error)) {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        title="This is not available"
+        message={query.error.message}
+      />
+    );
   }
   return (
     <EmptyState

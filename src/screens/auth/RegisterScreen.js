@@ -1,10 +1,8 @@
-import {usePreventRemove} from '@react-navigation/native';
-import {useState} from 'react';
 import ContactFields from '~components/Account/ContactFields';
 import CodeField from '~components/Account/CodeField';
 import NewPasswordField from '~components/Account/NewPasswordField';
 import Column from '~components/Common/Column';
-import DiscardSheet from '~components/Form/DiscardSheet';
+import DiscardGuard from '~components/Form/DiscardGuard';
 import {showRefusal} from '~components/Form/RefusalNotice';
 import {useSession} from '~context/SessionContext';
 import {ROLES} from '~domain/constants';
@@ -32,7 +30,6 @@ const CODE_HINTS = {
 const RegisterScreen = ({navigation, route: {params}}) => {
   const {startSession} = useSession();
   const goBack = useGoBack();
-  const [blockedAction, setBlockedAction] = useState(null);
   const role = ROLES.find(candidate => candidate === params?.role);
   const form = useApiForm({
     schema,
@@ -49,9 +46,6 @@ const RegisterScreen = ({navigation, route: {params}}) => {
     onError: error => showRefusal(form, error),
   });
   const clearRole = () => navigation.setParams({role: undefined});
-  usePreventRemove(form.formState.isDirty, ({data}) =>
-    setBlockedAction(data.action),
-  );
 
   return (
     <AuthScreen
@@ -81,12 +75,7 @@ const RegisterScreen = ({navigation, route: {params}}) => {
           ))}
         </Column>
       )}
-      {blockedAction && (
-        <DiscardSheet
-          onClose={() => setBlockedAction(null)}
-          onConfirm={() => navigation.dispatch(blockedAction)}
-        />
-      )}
+      <DiscardGuard form={form} />
     </AuthScreen>
   );
 };
