@@ -25,8 +25,11 @@ export function buildServer({database, clock, mailer, config}) {
     pluginTimeout: 120_000,
     // An id of any length reaches its route, which answers 401, 403 or 404.
     routerOptions: {maxParamLength: maxHeaderSize},
+    // Handles an undecodable URL, which reaches no route.
     frameworkErrors: (error, request, reply) =>
-      server.errorHandler(error, request, reply),
+      request.url.startsWith('/app/')
+        ? reply.redirect('/app/')
+        : server.errorHandler(error, request, reply),
   });
   server.decorate('dependencies', {
     database,

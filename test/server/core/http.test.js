@@ -128,3 +128,9 @@ test('a write is refused if its user is removed while its body is arriving', asy
 
   assert.equal((await readJson(response)).code, 'membership_required');
 });
+
+test('an undecodable link to a screen redirects to the app’s start', async t => {
+  const {server} = await startEmptyServer(t);
+  const {statusCode, headers} = await server.inject('/app/services/%E0%A4%A');
+  assert.deepEqual([statusCode, headers.location], [302, '/app/']);
+});
