@@ -12,7 +12,7 @@ export default ({command}) => ({
     host: '127.0.0.1',
     port: APP_PORT,
     strictPort: true,
-    // As in production, the app is under /app/ and every other path is the API.
-    proxy: {'^/(?!app/)': {target: `http://127.0.0.1:${API_PORT}`, ws: true}},
+    // As in production, / redirects to the app under /app/, and every other path is the API.
+    proxy: {'^/(?!app/|$)': {target: `http://127.0.0.1:${API_PORT}`, ws: true}},
   },
 });

@@ -69,4 +69,7 @@ test('the dev toolbar resets the data, switches login and goes offline', async (
 
   await findField(page, 'Offline').check();
   await expect(findText(page, 'You are offline.')).toBeVisible();
+  await page.reload();
+  await findText(page, 'Dev tools').click();
+  await expect(findField(page, 'Offline')).toBeChecked();
 });
