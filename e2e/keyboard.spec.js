@@ -112,6 +112,13 @@ test('Space and Enter each operate a checkbox, a radio, a switch and a tab once'
   }
 });
 
+test('a date can be typed', async ({page, fixture}) => {
+  await openApp(page, fixture, fixture.admin, '/new-request');
+  await typeInto(findField(page, 'Date'), '12122027');
+  await expect(findField(page, 'Date')).toHaveValue('2027-12-12');
+  await expect(findText(page, 'Sun 12 Dec')).toBeVisible();
+});
+
 test('a screen takes the focus when it opens, and going back restores it', async ({
   page,
   fixture,

@@ -65,6 +65,18 @@ test('Back, a tab and reload ask before they discard typed text', async ({
   await expectScreen(page, 'Profile', '/profile');
 });
 
+test('Back hides an open sheet with its screen', async ({page, fixture}) => {
+  await openApp(page, fixture, fixture.provider, '/schedule');
+  await openTab(page, 'Open services');
+  await findButton(page, 'Near').click();
+  await findField(page, 'City or postal code').fill('Zeist');
+  await page.goBack();
+  await expectScreen(page, 'Schedule', '/schedule');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await openTab(page, 'Open services');
+  await expect(findField(page, 'City or postal code')).toHaveValue('Zeist');
+});
+
 test('an unknown URL, or that of another role, opens the first tab', async ({
   page,
   fixture,

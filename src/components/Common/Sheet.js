@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {KeyboardAvoidingView, Modal, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, shadows, spacing} from '~theme';
@@ -11,7 +12,7 @@ import Text from './Text';
 import ToastHost from './ToastHost';
 
 /**
- * A bottom sheet; a centred dialog on a wide screen. It is open while it is mounted.
+ * A bottom sheet; a centred dialog on a wide screen. It is open while it is mounted and its screen is showing.
  *
  * Props:
  * - title, onClose
@@ -30,9 +31,11 @@ const Sheet = ({
 }) => {
   const isWide = useIsWide();
   const {top, bottom} = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   useFocusRecovery();
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
