@@ -11,10 +11,10 @@ const STATUS_ERRORS = {
  *
  * @param access.roles Allowed roles; none by default.
  * @param access.statuses Allowed account statuses; only `active` by default.
- * @param access.isMembershipOptional Also admits staff who have not joined an agency or institution.
+ * @param access.uninvitedRoles Roles that are admitted before they have joined an agency or institution.
  */
 export function assertAccess(actor, access) {
-  const {roles = [], statuses = ['active'], isMembershipOptional} = access;
+  const {roles = [], statuses = ['active'], uninvitedRoles} = access;
   if (!actor) {
     throw new ApiError(
       401,
@@ -22,7 +22,7 @@ export function assertAccess(actor, access) {
       'Your session has ended. Sign in again.',
     );
   }
-  if (!actor.hasMembership && !isMembershipOptional) {
+  if (!actor.hasMembership && !uninvitedRoles?.includes(actor.role)) {
     throw new ApiError(
       403,
       'membership_required',

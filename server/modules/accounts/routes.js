@@ -25,7 +25,7 @@ import {getOwnUser} from './users.js';
 const ANY_USER = {
   roles: ROLES,
   statuses: ACCOUNT_STATUSES,
-  isMembershipOptional: true,
+  uninvitedRoles: ROLES,
 };
 const RESET_RATE_LIMIT = {max: 100, timeWindow: '1 hour'};
 

@@ -1,6 +1,5 @@
 import {normalizeSearchText} from '../../../domain/text.js';
 import {removeRepeatedNames} from '../../../domain/unitTree.js';
-import {assertAccess} from '../../core/access.js';
 import {assertState} from '../../core/errors.js';
 import {recordEvent} from '../../core/events.js';
 import {createId} from '../../core/identifiers.js';
@@ -58,9 +57,6 @@ function registerFirstAdmin(context, institution) {
 export function createInstitution(context, {billingAddress, ...columns}) {
   const {actor} = context;
   const isAdmin = actor.role === 'institution_admin';
-  if (!isAdmin) {
-    assertAccess(actor, {roles: ['agency']});
-  }
   const institution = insertUnit(context, 'institution', null, {
     ...columns,
     address: billingAddress,

@@ -47,7 +47,7 @@ export default async function registerOrganisationRoutes(server) {
   });
   server.addUseCase('POST /institutions', createInstitution, {
     summary: 'Create an institution',
-    access: {...EDITORS, isMembershipOptional: true},
+    access: {...EDITORS, uninvitedRoles: ['institution_admin']},
     body: institutionSchema,
     statusCode: 201,
   });
