@@ -60,7 +60,7 @@ const TabList = ({activeName, onSelect, isSidebar}) => {
           role="tab"
           aria-selected={tab === activeTab}
           title={tab.title}
-          icon={tab === activeTab ? tab.icon : `${tab.icon}-outline`}
+          icon={tab === activeTab ? tab.activeIcon : tab.icon}
           count={counts[tab.badge]}
           isActive={tab === activeTab}
           onPress={() => onSelect(tab.name)}

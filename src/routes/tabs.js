@@ -2,14 +2,30 @@ import {SCREENS} from './screens';
 
 /** `badge` names the count of useBadgeCounts that the tab shows. */
 const TABS = {
-  OpenServices: {icon: 'briefcase-search', badge: 'offerCount'},
-  Schedule: {icon: 'calendar-month', badge: 'missingHoursCount'},
-  Requests: {icon: 'clipboard-text'},
-  Planning: {icon: 'calendar-month', badge: 'approvalCount'},
-  Crm: {icon: 'account-group', badge: 'pendingContactCount'},
-  Invoices: {icon: 'file-document'},
-  Profile: {icon: 'account'},
-  Join: {icon: 'key'},
+  OpenServices: {
+    icon: 'briefcase-search-outline',
+    activeIcon: 'briefcase-search',
+    badge: 'offerCount',
+  },
+  Schedule: {
+    icon: 'calendar-month-outline',
+    activeIcon: 'calendar-month',
+    badge: 'missingHoursCount',
+  },
+  Requests: {icon: 'clipboard-text-outline', activeIcon: 'clipboard-text'},
+  Planning: {
+    icon: 'calendar-month-outline',
+    activeIcon: 'calendar-month',
+    badge: 'approvalCount',
+  },
+  Crm: {
+    icon: 'account-group-outline',
+    activeIcon: 'account-group',
+    badge: 'pendingContactCount',
+  },
+  Invoices: {icon: 'file-document-outline', activeIcon: 'file-document'},
+  Profile: {icon: 'account-outline', activeIcon: 'account'},
+  Join: {icon: 'key-outline', activeIcon: 'key'},
 };
 
 const REQUESTER_TABS = ['Requests', 'Planning', 'Invoices', 'Profile'];

@@ -1,5 +1,12 @@
-import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import {createIconSet} from '@react-native-vector-icons/common';
 import {colors} from '~theme';
+import glyphMap from './glyphMap.json';
+
+// `npm run icons` writes glyphMap.json. The font's complete map would add 60 kB to the gzipped bundle.
+const MaterialDesignIcons = createIconSet(glyphMap, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
 
 /**
  * A decorative Material Design icon, hidden from screen readers.
