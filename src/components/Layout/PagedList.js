@@ -37,8 +37,8 @@ const PagedList = ({
   ];
 
   const loadNextPage = () => {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      query.fetchNextPage();
+    if (query.hasNextPage && !query.isError) {
+      query.fetchNextPage({cancelRefetch: false});
     }
   };
 
