@@ -3,7 +3,7 @@ import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persist
 import {QueryClient} from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import {LIMITS} from '~domain/constants';
 import {DAY_MS} from '~domain/time';
@@ -11,6 +11,9 @@ import {DAY_MS} from '~domain/time';
 const STORAGE_KEY = 'curashift.queryCache';
 // Android cannot read a stored value over 2 MB.
 const MAX_STORED_LENGTH = 1_500_000;
+const SAVE_DELAY_MS = 1000;
+
+export const STALE_TIME_MS = 10_000;
 
 export function createQueryClient() {
   return new QueryClient({
@@ -19,7 +22,7 @@ export function createQueryClient() {
       queries: {
         networkMode: 'always',
         refetchOnReconnect: 'always',
-        staleTime: 10_000,
+        staleTime: STALE_TIME_MS,
         gcTime: Infinity,
         retry: false,
       },
@@ -28,33 +31,38 @@ export function createQueryClient() {
   });
 }
 
+/** A restored query has no error, and is refetched on its first use. */
+function serializeQuery({state, ...query}) {
+  return JSON.stringify({
+    ...query,
+    state: {
+      ...state,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    },
+  });
+}
+
 /** Keeps the queries with `meta.isEssential`, then the most recent others, up to MAX_STORED_LENGTH. */
-function serializeCache({clientState, ...cache}) {
+function serializeCache({buster, timestamp, clientState}) {
   const getPriority = query => (query.meta?.isEssential ? 1 : 0);
   let remainingLength = MAX_STORED_LENGTH;
-  const queries = [...clientState.queries]
+  const serializedQueries = [...clientState.queries]
     .sort(
       (first, second) =>
         getPriority(second) - getPriority(first) ||
         second.state.dataUpdatedAt - first.state.dataUpdatedAt,
     )
-    .map(query => ({
-      ...query,
-      state: {
-        ...query.state,
-        status: 'success',
-        error: null,
-        fetchFailureReason: null,
-        isInvalidated: true,
-      },
-    }))
-    .filter(query => {
-      const {length} = JSON.stringify(query);
+    .map(serializeQuery)
+    .filter(({length}) => {
       const isStored = length <= remainingLength;
       remainingLength -= isStored ? length : 0;
       return isStored;
     });
-  return JSON.stringify({...cache, clientState: {queries, mutations: []}});
+  // A template, so that each query is serialized once.
+  return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":{"queries":[${serializedQueries.join()}]}}`;
 }
 
 export function clearStoredCache() {
@@ -85,9 +93,21 @@ export async function persistCache(queryClient, token) {
   };
   // The library discards an unreadable cache and then rethrows; the app starts with an empty one.
   await Promise.allSettled([persistQueryClientRestore(options)]);
-  const unsubscribe = persistQueryClientSubscribe(options);
+  // persistQueryClientSubscribe would also save when a fetch starts, which delays the paint of the tap that started it.
+  let timer = null;
+  const saveCache = () => {
+    timer = null;
+    // With full storage the app continues on the cache in memory.
+    return Promise.allSettled([persistQueryClientSave(options)]);
+  };
+  const unsubscribe = queryClient.getQueryCache().subscribe(({action}) => {
+    if (action?.type === 'success') {
+      timer ??= setTimeout(saveCache, SAVE_DELAY_MS);
+    }
+  });
   return () => {
     isActive = false;
+    clearTimeout(timer);
     unsubscribe();
   };
 }
