@@ -1,3 +1,4 @@
 export * from './colors';
+export * from './createTokenStyles';
 export * from './layout';
 export * from './typography';

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '~theme';
+import {createTokenStyles, spacing} from '~theme';
 
 /**
  * Lays out children vertically.
@@ -8,11 +8,12 @@ import {spacing} from '~theme';
  */
 const Column = ({gap, isFlexible, style, ...props}) => (
   <View
-    style={[gap && {gap: spacing[gap]}, isFlexible && styles.flexible, style]}
+    style={[gapStyles[gap], isFlexible && styles.flexible, style]}
     {...props}
   />
 );
 
+const gapStyles = createTokenStyles('gap', spacing);
 const styles = StyleSheet.create({flexible: {flex: 1}});
 
 export default Column;

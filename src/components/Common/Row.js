@@ -6,19 +6,13 @@ import Column from './Column';
  *
  * Props: those of Column, align (alignItems), justify (justifyContent), isWrapping.
  */
-const Row = ({
-  gap = 'sm',
-  align = 'center',
-  justify,
-  isWrapping,
-  style,
-  ...props
-}) => (
+const Row = ({gap = 'sm', align, justify, isWrapping, style, ...props}) => (
   <Column
     gap={gap}
     style={[
       styles.row,
-      {alignItems: align, justifyContent: justify},
+      align && {alignItems: align},
+      justify && {justifyContent: justify},
       isWrapping && styles.wrapping,
       style,
     ]}
@@ -27,7 +21,7 @@ const Row = ({
 );
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row'},
+  row: {flexDirection: 'row', alignItems: 'center'},
   wrapping: {flexWrap: 'wrap'},
 });
 

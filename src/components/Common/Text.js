@@ -1,5 +1,5 @@
 import {Text as NativeText, StyleSheet} from 'react-native';
-import {colors, MAX_FONT_SCALE, typography} from '~theme';
+import {colors, createTokenStyles, MAX_FONT_SCALE, typography} from '~theme';
 
 /**
  * Text in the app's type scale.
@@ -21,7 +21,7 @@ const Text = ({
     maxFontSizeMultiplier={MAX_FONT_SCALE}
     style={[
       variantStyles[variant],
-      {color: colors[color] ?? color},
+      colorStyles[color] ?? {color},
       isCentered && styles.centered,
       isFlexible && styles.flexible,
       style,
@@ -31,6 +31,7 @@ const Text = ({
 );
 
 const variantStyles = StyleSheet.create(typography);
+const colorStyles = createTokenStyles('color', colors);
 const styles = StyleSheet.create({
   centered: {textAlign: 'center'},
   flexible: {flex: 1, minWidth: 0},

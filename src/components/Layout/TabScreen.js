@@ -1,15 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import Button from '~components/Common/Button';
 import Column from '~components/Common/Column';
+import DeferredContent from '~components/Common/DeferredContent';
 import IconButton from '~components/Common/IconButton';
 import Logo from '~components/Common/Logo';
 import Row from '~components/Common/Row';
 import {useUser} from '~context/SessionContext';
-import {colors} from '~theme';
+import {colors, TOUCH_TARGET} from '~theme';
 import {useIsWide} from '~utils/useIsWide';
 import NotificationBell from './NotificationBell';
 import ScreenFrame from './ScreenFrame';
 import ScreenTitle from './ScreenTitle';
+
+/** Only a plus is recognisable without its label. */
+const PhoneAction = ({icon, ...props}) =>
+  icon ? (
+    <Button isCompact {...props} />
+  ) : (
+    <IconButton icon="plus" style={styles.action} {...props} />
+  );
 
 /**
  * The screen of a tab, with the logo and the bell.
@@ -27,9 +37,10 @@ const TabScreen = ({
   width = 'full',
   children,
 }) => {
+  const isInitialTab = !useNavigation().canGoBack();
   const bell = useUser().hasMembership && <NotificationBell />;
   const header = useIsWide() ? (
-    <Row gap="lg">
+    <Row gap="lg" style={styles.titleRow}>
       <ScreenTitle title={title} subtitle={subtitle} style={styles.wideTitle} />
       <Row gap="lg" isFlexible>
         {toolbar}
@@ -39,24 +50,26 @@ const TabScreen = ({
     </Row>
   ) : (
     <Column gap="sm">
-      <Row justify="space-between">
+      <Row justify="space-between" style={styles.logoRow}>
         <Logo />
         {bell}
       </Row>
-      <Row>
+      <Row style={styles.titleRow}>
         <ScreenTitle title={title} subtitle={subtitle} isFlexible />
-        {action && <IconButton icon="plus" style={styles.action} {...action} />}
+        {action && <PhoneAction {...action} />}
       </Row>
     </Column>
   );
   return (
     <ScreenFrame header={header} width={width}>
-      {children}
+      <DeferredContent isImmediate={isInitialTab}>{children}</DeferredContent>
     </ScreenFrame>
   );
 };
 
 const styles = StyleSheet.create({
+  logoRow: {minHeight: TOUCH_TARGET},
+  titleRow: {minHeight: 46},
   wideTitle: {flexShrink: 1},
   action: {backgroundColor: colors.accent},
 });

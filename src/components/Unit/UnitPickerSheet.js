@@ -1,5 +1,6 @@
 import {useMemo, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
+import DeferredContent from '~components/Common/DeferredContent';
 import EmptyState from '~components/Common/EmptyState';
 import OptionRow from '~components/Common/OptionRow';
 import SearchInput from '~components/Common/SearchInput';
@@ -63,6 +64,7 @@ const UnitPickerSheet = ({title, units, value, onChange, onClose}) => {
       header={
         <SearchInput
           label="Search locations and departments"
+          placeholder="Search by name or city"
           value={search}
           onChangeText={setSearch}
           onSubmitEditing={() =>
@@ -70,37 +72,39 @@ const UnitPickerSheet = ({title, units, value, onChange, onClose}) => {
           }
         />
       }>
-      <FlatList
-        role="radiogroup"
-        aria-label={title}
-        data={options}
-        extraData={value}
-        keyExtractor={({unit}) => unit.id}
-        initialNumToRender={14}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        renderItem={({item: {unit, depth, description}}) => (
-          <OptionRow
-            label={unit.name}
-            description={description}
-            depth={depth}
-            icon={LEVEL_ICONS[unit.level]}
-            isSelected={unit.id === value}
-            onPress={() => selectUnit(unit)}
-          />
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            icon="magnify"
-            title="No locations or departments"
-            message={
-              search
-                ? 'Nothing matches your search. Try another name.'
-                : 'An institution admin adds and assigns them under Organisation.'
-            }
-          />
-        }
-      />
+      <DeferredContent>
+        <FlatList
+          role="radiogroup"
+          aria-label={title}
+          data={options}
+          extraData={value}
+          keyExtractor={({unit}) => unit.id}
+          initialNumToRender={14}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          renderItem={({item: {unit, depth, description}}) => (
+            <OptionRow
+              label={unit.name}
+              description={description}
+              depth={depth}
+              icon={LEVEL_ICONS[unit.level]}
+              isSelected={unit.id === value}
+              onPress={() => selectUnit(unit)}
+            />
+          )}
+          ListEmptyComponent={
+            <EmptyState
+              icon="magnify"
+              title="No locations or departments"
+              message={
+                search
+                  ? 'Nothing matches your search. Try another name.'
+                  : 'An institution admin adds and assigns them under Organisation.'
+              }
+            />
+          }
+        />
+      </DeferredContent>
     </Sheet>
   );
 };
