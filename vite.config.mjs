@@ -1,6 +1,6 @@
 import {compression} from 'vite-plugin-compression2';
 import {VitePWA} from 'vite-plugin-pwa';
-import {createViteConfig} from './web/createViteConfig.mjs';
+import {BASE_PATH, createViteConfig} from './web/createViteConfig.mjs';
 
 const BRAND_COLOR = '#10375C';
 
@@ -26,12 +26,50 @@ const serviceWorkerPlugin = VitePWA({
   },
 });
 
+/** Starts the font downloads together with the script's, instead of after the first render. */
+const fontPreloadPlugin = {
+  name: 'preload-fonts',
+  apply: 'build',
+  transformIndexHtml: (_, {bundle}) =>
+    Object.keys(bundle)
+      .filter(fileName => fileName.endsWith('.ttf'))
+      .map(fileName => ({
+        tag: 'link',
+        injectTo: 'head',
+        attrs: {
+          rel: 'preload',
+          as: 'font',
+          crossorigin: true,
+          href: BASE_PATH + fileName,
+        },
+      })),
+};
+
+/**
+ * Emits one classic script instead of a module. Chromium keeps the compiled code of a classic
+ * script that a service worker precaches, whereas it compiles a module again at every start.
+ */
+const classicScriptPlugin = {
+  name: 'classic-script',
+  apply: 'build',
+  config: () => ({
+    build: {
+      cssCodeSplit: false,
+      modulePreload: false,
+      rolldownOptions: {output: {format: 'iife', strict: true}},
+    },
+  }),
+  transformIndexHtml: html => html.replace('type="module"', 'defer'),
+};
+
 export default ({command}) =>
   createViteConfig({
     command,
     root: 'web',
     outputDirectory: '../dist/web',
     plugins: [
+      classicScriptPlugin,
+      fontPreloadPlugin,
       serviceWorkerPlugin,
       compression({algorithms: ['gzip'], include: /\.(?:html|js|css|ttf)$/}),
     ],

@@ -2,6 +2,8 @@ import react from '@vitejs/plugin-react';
 import {transformWithOxc} from 'vite';
 import aliases from '../aliases.js';
 
+export const BASE_PATH = '/app/';
+
 // The .web.js extension selects the browser implementation that a library ships.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.json'];
 const MODULE_TYPES = {'.js': 'jsx'};
@@ -29,7 +31,7 @@ export function createViteConfig({
   };
   return {
     root,
-    base: '/app/',
+    base: BASE_PATH,
     publicDir: `${import.meta.dirname}/public`,
     define,
     plugins: [jsxPlugin, react(), ...plugins],

@@ -15,7 +15,7 @@ import RootNavigator from './RootNavigator';
 const LaunchView = ({query}) => (
   <Column gap="xl" isFlexible style={styles.launch}>
     <Logo size={48} />
-    {query?.isError ? (
+    {query.isError ? (
       <>
         <Text color="textOnPrimary" isCentered>
           {query.error.message}
@@ -58,15 +58,16 @@ const SessionRoot = ({apiBaseUrl, children}) => {
     }
   }, [isRestored, splash]);
 
-  return isRestored ? (
-    <SessionContext value={session}>
-      <QueryClientProvider key={session.token} client={session.queryClient}>
-        <UserRoot />
-      </QueryClientProvider>
-      {children}
-    </SessionContext>
-  ) : (
-    <LaunchView />
+  // Until then the splash covers the window.
+  return (
+    isRestored && (
+      <SessionContext value={session}>
+        <QueryClientProvider key={session.token} client={session.queryClient}>
+          <UserRoot />
+        </QueryClientProvider>
+        {children}
+      </SessionContext>
+    )
   );
 };
 

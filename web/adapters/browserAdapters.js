@@ -18,5 +18,11 @@ export const browserAdapters = {
       return 'copied';
     },
   },
-  splash: {hideSplash: () => document.getElementById('splash')?.remove()},
+  splash: {
+    // Until their fonts have loaded, icons are empty boxes and text is in a fallback font.
+    async hideSplash() {
+      await Promise.allSettled([...document.fonts].map(font => font.load()));
+      document.getElementById('splash')?.remove();
+    },
+  },
 };
