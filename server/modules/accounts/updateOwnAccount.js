@@ -67,7 +67,7 @@ export function updateOwnAccount(
   const {iban = storedIban} = changes.providerProfile ?? {};
   const saveChanges = () => applyChanges(context, changes);
   // Clearing an IBAN counts as replacing it; otherwise two calls would replace it without the password.
-  return storedIban && iban !== storedIban
+  return currentPassword || (storedIban && iban !== storedIban)
     ? runWithCurrentPassword(
         context,
         {currentPassword, ipAddress: request.ip},

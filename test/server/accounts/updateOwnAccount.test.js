@@ -148,3 +148,15 @@ test('an assigned provider is told that a client has moved, without the address'
   assert.equal(messages.length, 1);
   assert.doesNotMatch(messages[0].text, /Dorpsweg|Bakker/);
 });
+
+test('a wrong currentPassword is refused also where none is required', async t => {
+  const {provider} = await startFixture(t);
+
+  const response = await provider.send('PATCH', '/me', {
+    name: 'Other name',
+    currentPassword: 'wrong-password',
+  });
+
+  assertFieldError(response, 'currentPassword', /not your current password/);
+  assert.equal((await provider.get('/me')).name, provider.name);
+});
