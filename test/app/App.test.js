@@ -6,7 +6,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import {AppRegistry, Linking, NativeModules} from 'react-native';
+import {AppRegistry, Linking, Modal, NativeModules} from 'react-native';
 import Pdf from 'react-native-pdf';
 import {
   approveHours,
@@ -54,7 +54,7 @@ async function pressControl(name, role = 'button') {
 }
 
 async function signIn(account = fixture.provider) {
-  render(<PhoneApp />);
+  render(<PhoneApp />, {unstable_validateStringsRenderedWithinText: true});
   fireEvent.changeText(
     await screen.findByLabelText('E-mail address'),
     account.email,
@@ -162,6 +162,27 @@ test.each([
     }
   },
 );
+
+test('a sheet keeps one Modal through its steps', async () => {
+  await signIn(fixture.coordinator);
+  await pressControl('Institutions', 'tab');
+  await pressControl(/Alderbrook Care/);
+  await pressControl(/Organisation/);
+  await pressControl('Team', 'tab');
+  await pressControl('Invite a planner or admin');
+  const modal = screen.UNSAFE_getByType(Modal);
+  fireEvent.changeText(
+    screen.getByLabelText('E-mail address (optional)'),
+    'joris@example.org',
+  );
+
+  for (const name of ['Close', 'Keep editing', 'Create invitation', 'Done']) {
+    await screen.findByRole('button', {name});
+    expect(screen.UNSAFE_getByType(Modal) === modal).toBe(true);
+    await pressControl(name);
+  }
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
 
 test('an unreadable keychain leads to Sign in', async () => {
   NativeModules.RNKeychainManager.getGenericPasswordForOptions.mockRejectedValueOnce(

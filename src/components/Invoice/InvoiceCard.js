@@ -22,9 +22,9 @@ function listPartyLabels({issuerName, recipientName}, role) {
 /**
  * One invoice or draft in a list; opens its detail.
  *
- * Props: invoice.
+ * Props: invoice, and those of Card.
  */
-const InvoiceCard = ({invoice}) => {
+const InvoiceCard = ({invoice, ...props}) => {
   const navigation = useNavigation();
   const today = useToday();
   const {role} = useUser();
@@ -32,7 +32,8 @@ const InvoiceCard = ({invoice}) => {
   return (
     <Card
       style={styles.card}
-      onPress={() => navigation.navigate('InvoiceDetail', {id})}>
+      onPress={() => navigation.navigate('InvoiceDetail', {id})}
+      {...props}>
       <Column gap="xs">
         <Row justify="space-between" isWrapping>
           <Text variant="cardTitle">{number ?? getInvoiceTitle(invoice)}</Text>

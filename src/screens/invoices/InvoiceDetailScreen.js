@@ -1,10 +1,12 @@
 import InvoicePdfActions from '~components/Document/InvoicePdfActions';
 import {getInvoiceTitle} from '~components/Invoice/describeInvoice';
+import InvoiceCard from '~components/Invoice/InvoiceCard';
 import InvoicePaper from '~components/Invoice/InvoicePaper';
 import InvoiceStatusPill from '~components/Invoice/InvoiceStatusPill';
 import Content from '~components/Layout/Content';
 import Footer from '~components/Layout/Footer';
 import {getReadableData} from '~components/Layout/QueryView';
+import QueryView from '~components/Layout/QueryView';
 import Screen from '~components/Layout/Screen';
 import {formatInvoicePeriod} from '~domain/billing';
 import {useInvoice, useListedInvoice} from '~hooks/useInvoices';
@@ -16,7 +18,7 @@ import RelatedInvoices from './components/RelatedInvoices';
 const InvoiceDetailScreen = ({route}) => {
   const query = useInvoice(route.params.id);
   const listedInvoice = useListedInvoice(route.params.id);
-  // The list item is enough for the header and the PDF, so a stored PDF opens offline without a cached detail.
+  // The list item is enough for a summary and the PDF, so a stored PDF opens offline without a cached detail.
   const invoice = getReadableData({
     data: query.data ?? listedInvoice,
     error: query.error,
@@ -26,16 +28,23 @@ const InvoiceDetailScreen = ({route}) => {
       title={invoice ? getInvoiceTitle(invoice) : 'Invoice'}
       subtitle={invoice && formatInvoicePeriod(invoice)}
       headerRight={invoice && <InvoiceStatusPill invoice={invoice} />}>
-      <Content query={query}>
-        {detail => (
-          <>
-            <InvoiceNotices invoice={detail} />
-            <InvoicePaper invoice={detail} />
-            <InvoiceActions invoice={detail} />
-            <RelatedInvoices invoices={detail.relatedInvoices} />
-          </>
-        )}
-      </Content>
+      {invoice && !query.data && query.isError ? (
+        <Content>
+          <InvoiceCard invoice={invoice} onPress={null} />
+          <QueryView query={query} />
+        </Content>
+      ) : (
+        <Content query={query}>
+          {detail => (
+            <>
+              <InvoiceNotices invoice={detail} />
+              <InvoicePaper invoice={detail} />
+              <InvoiceActions invoice={detail} />
+              <RelatedInvoices invoices={detail.relatedInvoices} />
+            </>
+          )}
+        </Content>
+      )}
       {invoice && (
         <Footer>
           <InvoicePdfActions invoice={invoice} />
