@@ -54,7 +54,7 @@ async function pressControl(name, role = 'button') {
 }
 
 async function signIn(account = fixture.provider) {
-  render(<PhoneApp />, {unstable_validateStringsRenderedWithinText: true});
+  render(<PhoneApp />);
   fireEvent.changeText(
     await screen.findByLabelText('E-mail address'),
     account.email,

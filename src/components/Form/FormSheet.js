@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useFormState} from 'react-hook-form';
 import ConfirmSheet from '~components/Common/ConfirmSheet';
-import DiscardSheet from './DiscardSheet';
+import {DISCARD_PROPS} from './DiscardSheet';
 import {useUnloadWarning} from './useUnloadWarning';
 
 /**
@@ -19,6 +19,16 @@ const FormSheet = ({
   const {isDirty} = useFormState({control: form.control});
   const [isDiscarding, setIsDiscarding] = useState(false);
   useUnloadWarning(isDirty);
+  // The question uses the form's own Modal: iOS leaves the outer one presented if two nested Modals unmount together.
+  if (isDiscarding) {
+    return (
+      <ConfirmSheet
+        {...DISCARD_PROPS}
+        onConfirm={onClose}
+        onClose={() => setIsDiscarding(false)}
+      />
+    );
+  }
   return (
     <ConfirmSheet
       confirmLabel={submitLabel}
@@ -27,12 +37,6 @@ const FormSheet = ({
       onClose={isDirty ? () => setIsDiscarding(true) : onClose}
       {...props}>
       {children}
-      {isDiscarding && (
-        <DiscardSheet
-          onConfirm={onClose}
-          onClose={() => setIsDiscarding(false)}
-        />
-      )}
     </ConfirmSheet>
   );
 };

@@ -130,7 +130,7 @@ const InvoicePaper = ({invoice}) => {
 const styles = StyleSheet.create({
   paper: {gap: spacing.md, padding: spacing.xl},
   rule: {height: 3, borderRadius: radii.pill, backgroundColor: colors.accent},
-  groupName: {flexShrink: 1},
+  groupName: {maxWidth: '100%'},
   total: {
     padding: spacing.md,
     borderRadius: radii.control,

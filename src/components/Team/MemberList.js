@@ -38,10 +38,7 @@ const MemberList = ({institutionId, units}) => {
       </QueryView>
       {selectedMember && (
         <MemberSheet
-          member={
-            query.data.items.find(({id}) => id === selectedMember.id) ??
-            selectedMember
-          }
+          member={selectedMember}
           units={units}
           isLastCoordinator={!institutionId && query.data.items.length === 1}
           onClose={() => setSelectedMember(null)}

@@ -3,13 +3,15 @@ import Button from '~components/Common/Button';
 import ListCard from '~components/Common/ListCard';
 import ListRow from '~components/Common/ListRow';
 import Text from '~components/Common/Text';
-import MutationSheet from '~components/Form/MutationSheet';
+import FormSheet from '~components/Form/FormSheet';
 import {useUser} from '~context/SessionContext';
-import {useRemoveMember} from '~hooks/useTeam';
+import {plannerScopesSchema} from '~domain/schemas/organisation';
+import {useApiForm} from '~hooks/useApiForm';
+import {useRemoveMember, useSetPlannerScopes} from '~hooks/useTeam';
 import {LEVEL_ICONS} from '~utils/icons';
 import {composeMail, dialPhone} from '~utils/links';
 import {describeScopes} from './describeAccess';
-import ScopeSheet from './ScopeSheet';
+import ScopeField from './ScopeField';
 
 function describeRemoval(name, isOwnAccount) {
   return isOwnAccount
@@ -39,21 +41,41 @@ const MemberSheet = ({member, units, isLastCoordinator, onClose}) => {
   const name = member.name || email;
   const isOwnAccount = useUser().id === id;
   const removal = useRemoveMember();
+  const form = useApiForm({
+    schema: plannerScopesSchema,
+    mutation: useSetPlannerScopes(),
+    defaultValues: {scopes},
+    buildVariables: values => ({id, ...values}),
+    successMessage: 'Saved. The change applies at once.',
+    onSuccess: onClose,
+  });
   const [step, setStep] = useState('details');
 
-  // Every step returns a MutationSheet, so iOS does not present one Modal while it dismisses another.
-  const sheetProps = {mutation: removal, variables: id, onClose};
-  if (step === 'removal') {
+  // Every step returns a FormSheet, so iOS does not present one Modal while it dismisses another.
+  const sheetProps = {form, title: name, onClose};
+  if (step === 'scope') {
     return (
-      <MutationSheet
+      <FormSheet {...sheetProps}>
+        <ScopeField form={form} institutionId={member.institutionId} />
+      </FormSheet>
+    );
+  }
+  if (step === 'removal') {
+    const {successMessage, ...texts} = describeRemoval(name, isOwnAccount);
+    return (
+      <FormSheet
         {...sheetProps}
-        {...describeRemoval(name, isOwnAccount)}
+        {...texts}
         isDestructive
+        isPending={removal.isPending}
+        onConfirm={() =>
+          removal.submit(id, {successMessage, onSuccess: onClose})
+        }
       />
     );
   }
   return (
-    <MutationSheet {...sheetProps} title={name} footer={null}>
+    <FormSheet {...sheetProps} footer={null}>
       <ListCard>
         {role === 'planner' && (
           <ListRow
@@ -90,10 +112,7 @@ const MemberSheet = ({member, units, isLastCoordinator, onClose}) => {
           An agency always keeps at least one coordinator.
         </Text>
       )}
-      {step === 'scope' && (
-        <ScopeSheet member={member} onClose={() => setStep('details')} />
-      )}
-    </MutationSheet>
+    </FormSheet>
   );
 };
 
