@@ -21,6 +21,7 @@ test('offline, an invoice shows its cached list item until its lines load', asyn
 
   await context.setOffline(false);
   await expect(findText(page, '8.00 h × €40.00')).toBeVisible();
+  await expect(findButton(page, 'Open PDF')).toBeEnabled();
 });
 
 test('a run that outlasts the request timeout keeps its progress and reports its result', async ({

@@ -35,6 +35,7 @@ test.describe('on a narrow phone', () => {
     await checkScreen(page, 'invoices-chart');
 
     await card.click();
+    await expect(findButton(page, 'Open PDF')).toBeEnabled();
     const {x, width} = await findText(page, name).boundingBox();
     expect(x + width).toBeLessThan(NARROW_VIEWPORT.width);
   });
