@@ -5,6 +5,7 @@ import {buildServer} from './app.js';
 import {createContext} from './core/context.js';
 import {createSmtpMailer} from './createSmtpMailer.js';
 import {openDatabase} from './database/openDatabase.js';
+import {startCheckpoints} from './database/startCheckpoints.js';
 import {initializeDefaultAgency} from './modules/agency/createAgency.js';
 import {readSettings} from './settings.js';
 
@@ -27,6 +28,7 @@ async function startServer(settings) {
       webDirectory: join(import.meta.dirname, '../dist/web'),
     },
   });
+  const stopCheckpoints = startCheckpoints(database, server.log);
   await server.ready();
 
   const invitationCode = initializeDefaultAgency(
@@ -43,7 +45,10 @@ async function startServer(settings) {
   let shutdown;
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
-      shutdown ??= server.close().then(() => database.close());
+      shutdown ??= server
+        .close()
+        .then(stopCheckpoints)
+        .then(() => database.close());
     });
   }
   await server.listen({host: settings.HOST, port: settings.PORT});

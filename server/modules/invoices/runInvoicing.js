@@ -13,8 +13,6 @@ import {issueInvoices} from './issueInvoices.js';
 // A batch blocks the event loop and holds the write lock; the pause lets requests and other processes in.
 const BATCH_DURATION_MS = 14;
 const BATCH_PAUSE_MS = 1;
-// Below SQLite's automatic checkpoint, at 1,000 pages, by more than a typical batch writes.
-const CHECKPOINT_PAGE_COUNT = 650;
 const INITIAL_KEY = {periodStart: '', issuerId: '', recipientId: ''};
 const RUN_CONDITION = `b.agency_id = @agencyId AND b.period_start < coalesce(@cutoffDate, '9999')`;
 
@@ -89,16 +87,6 @@ function processBatch(context, run) {
   );
 }
 
-/** Yields to the event loop. A WAL checkpoint that is nearly due gets its own turn, instead of extending a commit. */
-async function pauseBeforeBatch({database}) {
-  await setTimeout(BATCH_PAUSE_MS);
-  const [{log, checkpointed}] = database.pragma('wal_checkpoint(NOOP)');
-  if (log - checkpointed >= CHECKPOINT_PAGE_COUNT) {
-    database.pragma('wal_checkpoint(PASSIVE)');
-    await setTimeout(BATCH_PAUSE_MS);
-  }
-}
-
 /**
  * Issues the drafts of an agency, oldest week first, in one transaction per batch.
  * Resolves to `{issuedCount, skipped}` after the last commit. A job's run stops, unfinished, at shutdown.
@@ -124,7 +112,7 @@ export async function runInvoicing(context, options) {
     skipped: [],
   };
   while (run.lastKey && !context.shutdownSignal?.aborted) {
-    await pauseBeforeBatch(context);
+    await setTimeout(BATCH_PAUSE_MS);
     runTransaction(context, () => {
       // Read under the write lock, so that issue dates never decrease within a series.
       const now = context.clock.getTime();
