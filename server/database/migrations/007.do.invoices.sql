@@ -154,9 +154,10 @@ CREATE TABLE invoice_ledger (
   issue_date TEXT NOT NULL,
   due_date TEXT NOT NULL,
   amount_cents INTEGER NOT NULL,
+  search_text TEXT NOT NULL,
   PRIMARY KEY (invoice_id, owner_id)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX invoice_ledger_owner_id_index ON invoice_ledger (owner_id, state, issue_date, invoice_id, due_date);
+CREATE INDEX invoice_ledger_owner_id_index ON invoice_ledger (owner_id, state, issue_date, invoice_id, due_date, search_text);
 
 CREATE TABLE invoice_totals (
   owner_id TEXT NOT NULL,
@@ -182,7 +183,7 @@ BEGIN
   FROM invoices WHERE id = new.invoice_id
     AND subtotal_cents <> (SELECT sum(amount_cents) FROM invoice_lines WHERE invoice_id = new.invoice_id);
   INSERT INTO invoice_ledger
-  SELECT i.id, owner.id, s.state, i.issue_date, i.due_date, coalesce(owner.amount_cents, i.total_cents)
+  SELECT i.id, owner.id, s.state, i.issue_date, i.due_date, coalesce(owner.amount_cents, i.total_cents), i.search_text
   FROM invoices i, invoice_states s, (
     SELECT new.agency_id AS id, NULL AS amount_cents
     UNION ALL SELECT coalesce(new.institution_id, new.client_id), NULL

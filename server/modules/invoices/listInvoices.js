@@ -20,8 +20,11 @@ import {buildStatusCondition} from './states.js';
 export function selectInvoiceIdPage(context, filter) {
   const {actor} = context;
   const terms = listSearchTerms(filter.search);
+  // Scanning one party's ledger entries takes less time than reading the whole agency's matches.
   const {ids: matchIds, ...matchDates} =
-    terms.length > 0 ? findMatches(context, terms) : {};
+    terms.length > 0 && actor.role === 'agency'
+      ? findMatches(context, terms)
+      : {};
   const from = [filter.from, matchDates.from].filter(Boolean).sort().at(-1);
   const to = [filter.to, matchDates.to].filter(Boolean).sort().at(0);
   const source = matchIds
@@ -36,14 +39,14 @@ export function selectInvoiceIdPage(context, filter) {
       from && 'e.issue_date >= @from',
       // SQLite uses one upper bound, and a cursor is the narrower one.
       to && `${filter.cursor ? '+' : ''}e.issue_date <= @to`,
+      // The first term rejects most entries before the subquery runs.
+      terms.length > 0 &&
+        `instr(e.search_text, @terms ->> 0)
+           AND NOT EXISTS (SELECT 1 FROM json_each(@terms) term WHERE NOT instr(e.search_text, term.value))`,
       // A planner can own several rows of one invoice; the first stands for it.
       actor.role === 'planner' &&
         `NOT EXISTS (SELECT 1 FROM invoice_ledger other WHERE other.invoice_id = e.invoice_id
            AND other.owner_id < e.owner_id AND ${buildOwnerPredicate(actor, '+other.owner_id')})`,
-      terms.length > 0 &&
-        !matchIds &&
-        `NOT EXISTS (SELECT 1 FROM invoices i CROSS JOIN json_each(@terms) term
-           WHERE i.id = e.invoice_id AND NOT instr(i.search_text, term.value))`,
     ],
     orderBy: {issueDate: 'e.issue_date', invoiceId: 'e.invoice_id'},
     isDescending: true,

@@ -3,12 +3,16 @@
  * follow two spaces, so a shorter term, padded to a trigram, matches the start of a word.
  */
 import {normalizeSearchText} from '../../../domain/text.js';
-import {selectRow, selectValues} from '../../database/statements.js';
+import {
+  selectRow,
+  selectValue,
+  selectValues,
+} from '../../database/statements.js';
 
 const TRIGRAM_LENGTH = 3;
 const MAX_MATCH_COUNT = 1500;
-const MATCH_SELECT =
-  'SELECT invoice_id FROM invoice_search WHERE invoice_search MATCH @query';
+const MATCH_CLAUSE = 'FROM invoice_search WHERE invoice_search MATCH @query';
+const MATCH_SELECT = `SELECT invoice_id ${MATCH_CLAUSE}`;
 
 function splitWords(text) {
   return normalizeSearchText(text).split(/\s+/).filter(Boolean);
@@ -30,18 +34,19 @@ export function listSearchTerms(search = '') {
  */
 export function findMatches(context, terms) {
   const query = terms.map(term => `"${term.replaceAll('"', '""')}"`).join(' ');
-  const ids = selectValues(
+  // Counting reads only the index, whereas each invoice_id is a table lookup.
+  const matchCount = selectValue(
     context,
-    `${MATCH_SELECT} ORDER BY rowid LIMIT ${MAX_MATCH_COUNT}`,
+    `SELECT count(*) FROM (SELECT 1 ${MATCH_CLAUSE} LIMIT ${MAX_MATCH_COUNT})`,
     {query},
   );
-  if (ids.length < MAX_MATCH_COUNT) {
-    return {ids};
+  if (matchCount < MAX_MATCH_COUNT) {
+    return {ids: selectValues(context, MATCH_SELECT, {query})};
   }
   return selectRow(
     context,
     `SELECT date(min(issue_date), '-1 day') AS "from", date(max(issue_date), '+1 day') AS "to" FROM invoices
-     WHERE id IN (@firstId, (${MATCH_SELECT} ORDER BY rowid DESC LIMIT 1))`,
-    {query, firstId: ids[0]},
+     WHERE id IN ((${MATCH_SELECT} ORDER BY rowid LIMIT 1), (${MATCH_SELECT} ORDER BY rowid DESC LIMIT 1))`,
+    {query},
   );
 }
