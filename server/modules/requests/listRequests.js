@@ -1,4 +1,6 @@
+import {LIMITS} from '../../../domain/constants.js';
 import {REQUEST_STATUSES} from '../../../domain/schemas/requests.js';
+import {HOUR_MS} from '../../../domain/time.js';
 import {buildScopePredicate} from '../../core/scope.js';
 import {selectPage} from '../../database/pagination.js';
 import {joinConditions, selectValue} from '../../database/statements.js';
@@ -11,6 +13,7 @@ import {
 
 // A chip shows "99+" from 100, so counting stops there.
 const MAX_COUNT = 100;
+const HORIZON_HOURS = [0, 8, 32, 200];
 
 /** Current work sorts by the start of its next service that meets the condition. History sorts by last date, descending. */
 const NEXT_SERVICE_CONDITIONS = {
@@ -68,9 +71,7 @@ function countRequests(context, filter) {
   );
 }
 
-/** Returns a page of the requests in scope, with `counts` per status. */
-export function listRequests(context, filter) {
-  const {table, conditions} = buildSource(context.actor, filter);
+function selectRequestPage(context, {table, conditions}, filter) {
   const nextCondition = NEXT_SERVICE_CONDITIONS[filter.status];
   const sortKey = nextCondition
     ? `ifnull(${buildNextStartSelect(nextCondition)}, ${Number.MAX_SAFE_INTEGER})`
@@ -81,10 +82,45 @@ export function listRequests(context, filter) {
     conditions,
     orderBy: {sortKey: 'sort_key', id: 'r.id'},
     isDescending: !nextCondition,
-    presentRow: (_, {id}) => presentRequest(getVisibleRequest(context, id)),
+    presentRow: (_, {id}) => id,
   };
+  return selectPage(context, query, filter);
+}
+
+/**
+ * An agency can have thousands of current requests. Returns the page if those whose next
+ * service starts before one of HORIZON_HOURS fill it, so that the later ones need no sort.
+ */
+function findNearPage(context, {conditions}, filter) {
+  const source = {
+    table: `(SELECT DISTINCT s.request_id FROM services s INDEXED BY services_agency_id_status_index
+      WHERE s.agency_id = @actorAgencyId AND ${NEXT_SERVICE_CONDITIONS[filter.status]} AND s.ends_at > @now
+        AND s.starts_at BETWEEN @now - ${LIMITS.serviceHours * HOUR_MS} AND @horizon) near
+      CROSS JOIN service_requests r ON r.id = near.request_id`,
+    conditions: [...conditions, 'sort_key <= @horizon'],
+  };
+  for (const hourCount of HORIZON_HOURS) {
+    const horizon = context.now + hourCount * HOUR_MS;
+    const page = selectRequestPage(context, source, {...filter, horizon});
+    if (page.nextCursor) {
+      return page;
+    }
+  }
+  return undefined;
+}
+
+/** Returns a page of the requests in scope, with `counts` per status. */
+export function listRequests(context, filter) {
+  const source = buildSource(context.actor, filter);
+  const isAgencyWide = context.actor.role === 'agency' && !filter.mine;
+  const page =
+    (isAgencyWide &&
+      filter.status in NEXT_SERVICE_CONDITIONS &&
+      findNearPage(context, source, filter)) ||
+    selectRequestPage(context, source, filter);
   return {
-    ...selectPage(context, query, filter),
+    items: page.items.map(id => presentRequest(getVisibleRequest(context, id))),
+    nextCursor: page.nextCursor,
     counts: Object.fromEntries(
       REQUEST_STATUSES.map(status => [
         status,

@@ -185,3 +185,36 @@ test('a request’s progress equals that of its services after any sequence of a
   });
   await fc.assert(property, {seed: 20261109, numRuns: 40});
 });
+
+test('a coordinator gets the same pages of current requests as the only institution’s admin', async t => {
+  const {admin, coordinator, provider, departmentA, setClock} =
+    await startFixture(t);
+  for (const dayOffset of [12, 3, 0, 25, 2, 1, 6, 4, 18]) {
+    const date = addDays('2026-11-10', dayOffset);
+    await createRequest(admin, departmentA, {
+      date,
+      repeat: {weekdays: [1, 2, 3, 4, 5, 6, 7], until: addDays(date, 2)},
+    });
+    await createRequest(admin, departmentA, {
+      date,
+      preferredProviderId: provider.id,
+    });
+    const [service] = await requestServices(admin, departmentA, {date});
+    await claimService(provider, service);
+  }
+  await setClock('2026-11-12T09:00');
+
+  for (const status of ['open', 'offered', 'assigned']) {
+    let cursorQuery = '';
+    let requestCount = 0;
+    do {
+      const path = `/requests?status=${status}&limit=2${cursorQuery}`;
+      const expectedPage = await admin.get(path);
+      assert.deepEqual(await coordinator.get(path), expectedPage);
+      requestCount += expectedPage.items.length;
+      cursorQuery =
+        expectedPage.nextCursor && `&cursor=${expectedPage.nextCursor}`;
+    } while (cursorQuery);
+    assert.equal(requestCount, 9, `status=${status}`);
+  }
+});
