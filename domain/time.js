@@ -28,6 +28,12 @@ export function normalizeTime(input) {
   return `${String(hourOfDay).padStart(2, '0')}:${minutes}`;
 }
 
+function getFirstInstant(dateTime) {
+  return Math.min(
+    ...dateTime.getPossibleOffsets().map(candidate => candidate.toMillis()),
+  );
+}
+
 /**
  * Returns the instant of `date` at `time` in `timeZone`. A repeated hour resolves
  * to its first occurrence; a skipped time throws a RuleError for `field`.
@@ -42,9 +48,12 @@ export function resolveInstant(date, time, timeZone, field) {
       {field},
     );
   }
-  return Math.min(
-    ...dateTime.getPossibleOffsets().map(candidate => candidate.toMillis()),
-  );
+  return getFirstInstant(dateTime);
+}
+
+/** Returns the first instant of `date` in `timeZone`, also where a clock change skips or repeats midnight. */
+export function getStartOfDate(date, timeZone) {
+  return getFirstInstant(DateTime.fromISO(date, {zone: getZone(timeZone)}));
 }
 
 /** Returns the instant of an ISO 8601 datetime. Without an offset it is read in `timeZone`. */

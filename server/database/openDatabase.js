@@ -1,9 +1,11 @@
 import {join} from 'node:path';
 import Database from 'better-sqlite3';
 import Postgrator from 'postgrator';
+import {getStartOfDate} from '../../domain/time.js';
 
 export const MIGRATION_DIRECTORY = join(import.meta.dirname, 'migrations');
 const BUSY_TIMEOUT_MS = 5000;
+const CACHE_SIZE_KIB = 48 * 1024;
 
 /** Applies all pending migrations in one transaction, so a failure leaves the previous schema. */
 export async function migrateDatabase(database, migrationDirectory) {
@@ -49,6 +51,8 @@ export async function openDatabase(path) {
   database.pragma('secure_delete = ON');
   // A statement with triggers keeps a journal, which would otherwise spill to a temporary file.
   database.pragma('temp_store = MEMORY');
+  database.pragma(`cache_size = -${CACHE_SIZE_KIB}`);
+  database.function('start_of_date', {deterministic: true}, getStartOfDate);
   await migrateDatabase(database, MIGRATION_DIRECTORY);
   return database;
 }

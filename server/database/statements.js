@@ -1,7 +1,7 @@
 /**
  * Cached prepared statements. Rows have camelCase keys, and columns named `is_*`
  * or `has_*` are booleans. Every statement can also bind @now, @actorId,
- * @actorAgencyId and @actorInstitutionId, which come from the context.
+ * @actorAgencyId, @actorInstitutionId and @actorTimeZone, which come from the context.
  */
 const statementCaches = new WeakMap();
 
@@ -49,6 +49,7 @@ function bindParameters({now, actor}, parameters) {
     actorId: actor?.id,
     actorAgencyId: actor?.agencyId,
     actorInstitutionId: actor?.institutionId,
+    actorTimeZone: actor?.timeZone,
     ...parameters,
   };
 }

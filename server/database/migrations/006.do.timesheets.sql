@@ -24,6 +24,8 @@ CREATE INDEX timesheets_provider_id_index ON timesheets (provider_id, status, ac
 CREATE INDEX timesheets_agency_id_status_index ON timesheets (agency_id, status, actual_start, id);
 CREATE INDEX timesheets_institution_id_status_index ON timesheets (institution_id, status, actual_start, id, location_id, department_id) WHERE institution_id IS NOT NULL;
 CREATE INDEX timesheets_client_id_status_index ON timesheets (client_id, status, actual_start, id) WHERE client_id IS NOT NULL;
+-- Covers the sums of an agency's hours to approve.
+CREATE INDEX timesheets_submitted_index ON timesheets (agency_id, status, institution_id, actual_start, hours_hundredths, service_id) WHERE status = 'submitted';
 
 CREATE TRIGGER services_allocation_trigger AFTER UPDATE OF location_id, department_id ON services
 BEGIN
@@ -38,7 +40,7 @@ CREATE INDEX services_without_location_index ON services (agency_id, level, star
 -- rows, so its cost does not depend on the number of services.
 CREATE TABLE daily_service_totals (
   agency_id TEXT NOT NULL,
-  -- An institution's id, or 'home' for all home services of the agency.
+  -- An institution's id, 'home' for the agency's home services, or 'all' for the whole agency.
   unit_id TEXT NOT NULL,
   status TEXT NOT NULL,
   date TEXT NOT NULL,
@@ -50,7 +52,8 @@ CREATE TABLE daily_service_totals (
 CREATE TRIGGER daily_service_totals_insert_trigger AFTER INSERT ON services
 BEGIN
   INSERT INTO daily_service_totals
-  VALUES (new.agency_id, coalesce(new.institution_id, 'home'), new.status, new.date, 1, new.planned_cost_cents)
+  VALUES (new.agency_id, coalesce(new.institution_id, 'home'), new.status, new.date, 1, new.planned_cost_cents),
+    (new.agency_id, 'all', new.status, new.date, 1, new.planned_cost_cents)
   ON CONFLICT DO UPDATE SET service_count = service_count + 1,
     planned_cost_cents = planned_cost_cents + excluded.planned_cost_cents;
 END;
@@ -61,7 +64,9 @@ WHEN new.status <> old.status
 BEGIN
   INSERT INTO daily_service_totals
   VALUES (old.agency_id, coalesce(old.institution_id, 'home'), old.status, old.date, -1, -old.planned_cost_cents),
-    (new.agency_id, coalesce(new.institution_id, 'home'), new.status, new.date, 1, new.planned_cost_cents)
+    (new.agency_id, coalesce(new.institution_id, 'home'), new.status, new.date, 1, new.planned_cost_cents),
+    (old.agency_id, 'all', old.status, old.date, -1, -old.planned_cost_cents),
+    (new.agency_id, 'all', new.status, new.date, 1, new.planned_cost_cents)
   ON CONFLICT DO UPDATE SET service_count = service_count + excluded.service_count,
     planned_cost_cents = planned_cost_cents + excluded.planned_cost_cents;
 END;

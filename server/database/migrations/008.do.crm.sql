@@ -59,7 +59,8 @@ CREATE TABLE contact_blocks (
   previous_status TEXT NOT NULL CHECK (previous_status IN ('pending', 'active'))
 ) STRICT, WITHOUT ROWID;
 
-CREATE INDEX users_contact_order_index ON users (agency_id, role, status <> 'pending', search_text, id) WHERE deleted_at IS NULL;
+-- The columns after id let searches and counts run without table lookups.
+CREATE INDEX users_contact_order_index ON users (agency_id, role, status <> 'pending', search_text, id, status, email, phone, deleted_at) WHERE deleted_at IS NULL;
 CREATE INDEX units_contact_order_index ON units (agency_id, level, status <> 'pending', search_text, id) WHERE level = 'institution';
 CREATE INDEX users_agency_id_email_index ON users (agency_id, email) WHERE email IS NOT NULL;
 CREATE INDEX provider_qualifications_unconfirmed_index ON provider_qualifications (is_confirmed) WHERE is_confirmed = 0;

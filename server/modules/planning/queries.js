@@ -2,7 +2,11 @@ import {LIMITS, SERVICE_STATUSES} from '../../../domain/constants.js';
 import {DAY_MS, HOUR_MS} from '../../../domain/time.js';
 import {pickScopeIds} from '../../core/scope.js';
 import {joinConditions, selectRows} from '../../database/statements.js';
-import {buildDateConditions} from '../services/queries.js';
+import {
+  buildDateConditions,
+  PERIOD_END,
+  PERIOD_START,
+} from '../services/queries.js';
 import {buildRootPredicate, HOME_CARE_ROOT} from './roots.js';
 
 /** Returns the SQL expression for the one unit or client in whose row the service or timesheet `alias` counts. */
@@ -10,6 +14,7 @@ export function buildOwnUnitId(alias) {
   return `coalesce(${alias}.department_id, ${alias}.location_id, ${alias}.institution_id, ${alias}.client_id)`;
 }
 
+const MAX_DEVIATION_MS = LIMITS.startDeviationHours * HOUR_MS;
 const IMMINENT_CONDITION = `s.ends_at > @now
   AND s.starts_at > @now - ${LIMITS.serviceHours * HOUR_MS} AND s.starts_at <= @now + ${DAY_MS}`;
 
@@ -59,7 +64,9 @@ function selectAgencyCounts(context, period, grouping) {
   // The two IN lists turn the primary key into one date range per unit and status.
   const conditions = [
     'agency_id = @actorAgencyId AND service_count > 0',
-    `unit_id IN (SELECT id FROM units WHERE agency_id = @actorAgencyId AND level = 'institution'
+    grouping === 'date'
+      ? "unit_id = 'all'"
+      : `unit_id IN (SELECT id FROM units WHERE agency_id = @actorAgencyId AND level = 'institution'
        UNION ALL SELECT '${HOME_CARE_ROOT.id}')`,
     `status IN (${SERVICE_STATUSES.map(status => `'${status}'`)})`,
     period.from && 'date >= @from',
@@ -127,6 +134,9 @@ export function selectSubmittedHours(context, root, period) {
       : buildOwnUnitId('t');
   const conditions = [
     `t.status = 'submitted' AND ${buildRootPredicate(context, root, 't')}`,
+    // These bounds reject a timesheet before its service is read.
+    period.from && `t.actual_start >= ${PERIOD_START} - ${MAX_DEVIATION_MS}`,
+    period.to && `t.actual_start <= ${PERIOD_END} + ${MAX_DEVIATION_MS}`,
     ...buildDateConditions(period),
   ];
   return selectRows(

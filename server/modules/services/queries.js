@@ -4,6 +4,9 @@ import {requireFound} from '../../core/errors.js';
 import {buildScopePredicate} from '../../core/scope.js';
 import {selectRow} from '../../database/statements.js';
 
+// A clock change adds at most two hours.
+const MAX_DATE_DURATION_MS = DAY_MS + 2 * HOUR_MS;
+
 const SERVICE_COLUMNS = `s.id, s.request_id, s.agency_id, s.level, s.institution_id, s.location_id,
     s.department_id, s.client_id, s.date, s.start_time AS start, s.end_time AS "end",
     s.starts_at, s.ends_at, s.qualification, s.rate_cents, s.fee_cents, s.planned_cost_cents,
@@ -73,13 +76,15 @@ export function buildOverlapSelect(providerId, startsAt, endsAt) {
 /** The SQL condition that the service `s` overlaps one of @providerId. */
 export const OVERLAP_PREDICATE = `EXISTS (${buildOverlapSelect('@providerId', 's.starts_at', 's.ends_at')})`;
 
+/** Instants that enclose the dates @from to @to in the agency's time zone. */
+export const PERIOD_START = 'start_of_date(@from, @actorTimeZone)';
+export const PERIOD_END = `(start_of_date(@to, @actorTimeZone) + ${MAX_DATE_DURATION_MS})`;
+
 /** Returns the conditions for `s.date` from @from to @to. The starts_at bounds let SQLite use an index range. */
 export function buildDateConditions({from, to}) {
   return [
-    from &&
-      `s.date >= @from AND s.starts_at >= unixepoch(@from) * 1000 - ${DAY_MS}`,
-    to &&
-      `s.date <= @to AND s.starts_at < unixepoch(@to) * 1000 + ${2 * DAY_MS}`,
+    from && `s.date >= @from AND s.starts_at >= ${PERIOD_START}`,
+    to && `s.date <= @to AND s.starts_at < ${PERIOD_END}`,
   ];
 }
 

@@ -45,7 +45,8 @@ export function listTimesheets(context, filter) {
     ),
     conditions: [
       buildVisibilityPredicate(context.actor),
-      status && 'sheet.status = @status',
+      // Without the unary plus, timesheets_submitted_index makes SQLite recompile at every run.
+      status && 'sheet.status = +@status',
       providerId && 'sheet.provider_id = @providerId',
     ],
     orderBy: {
