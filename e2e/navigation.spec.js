@@ -65,6 +65,22 @@ test('Back, a tab and reload ask before they discard typed text', async ({
   await expectScreen(page, 'Profile', '/profile');
 });
 
+test('Back asks before it discards the text in a sheet', async ({
+  page,
+  fixture,
+}) => {
+  await openApp(page, fixture, fixture.admin, '/profile');
+  await findRow(page, 'Organisation').click();
+  await findButton(page, 'Add location').click();
+  await findField(page, 'Name').fill('Oeverhof');
+  await pressBrowserBack(page);
+  await findButton(page, 'Keep editing').click();
+  await expect(findField(page, 'Name')).toHaveValue('Oeverhof');
+  await pressBrowserBack(page);
+  await findButton(page, 'Discard').click();
+  await expectScreen(page, 'Profile', '/profile');
+});
+
 test('Back hides an open sheet with its screen', async ({page, fixture}) => {
   await openApp(page, fixture, fixture.provider, '/schedule');
   await openTab(page, 'Open services');

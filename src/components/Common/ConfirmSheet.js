@@ -9,7 +9,7 @@ import Text from './Text';
  *
  * Props:
  * - those of Sheet; message names the consequence
- * - confirmLabel, dismissLabel, onConfirm
+ * - confirmLabel, dismissLabel, dismissRef (of that button), onConfirm
  * - isDestructive, isPending
  * - requiresConnection: false for an action that stays on the device
  */
@@ -17,6 +17,7 @@ const ConfirmSheet = ({
   message,
   confirmLabel,
   dismissLabel = 'Go back',
+  dismissRef,
   onConfirm,
   isDestructive,
   isPending,
@@ -32,6 +33,7 @@ const ConfirmSheet = ({
           <Button
             isFlexible
             variant="secondary"
+            ref={dismissRef}
             label={dismissLabel}
             onPress={() => props.onClose()}
           />

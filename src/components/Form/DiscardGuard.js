@@ -1,8 +1,5 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useState} from 'react';
-import {useFormState} from 'react-hook-form';
 import DiscardSheet from './DiscardSheet';
-import {useUnloadWarning} from './useUnloadWarning';
+import {useDiscardQuestion} from './useDiscardQuestion';
 
 /**
  * Asks before its screen is left with unsaved values.
@@ -10,25 +7,8 @@ import {useUnloadWarning} from './useUnloadWarning';
  * Props: form (useApiForm).
  */
 const DiscardGuard = ({form}) => {
-  const navigation = useNavigation();
-  const {isDirty} = useFormState({control: form.control});
-  const [blockedAction, setBlockedAction] = useState(null);
-
-  useUnloadWarning(isDirty);
-  usePreventRemove(isDirty, ({data: {action}}) =>
-    form.isSavedRef.current
-      ? navigation.dispatch(action)
-      : setBlockedAction(action),
-  );
-
-  return (
-    blockedAction && (
-      <DiscardSheet
-        onConfirm={() => navigation.dispatch(blockedAction)}
-        onClose={() => setBlockedAction(null)}
-      />
-    )
-  );
+  const {question} = useDiscardQuestion(form);
+  return question && <DiscardSheet {...question} />;
 };
 
 export default DiscardGuard;

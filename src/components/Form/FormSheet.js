@@ -1,8 +1,9 @@
-import {useState} from 'react';
-import {useFormState} from 'react-hook-form';
 import ConfirmSheet from '~components/Common/ConfirmSheet';
 import {DISCARD_PROPS} from './DiscardSheet';
-import {useUnloadWarning} from './useUnloadWarning';
+import {useDiscardQuestion} from './useDiscardQuestion';
+
+// The question replaces the field that has the keyboard focus.
+const focusButton = button => button?.focus();
 
 /**
  * A short form in a sheet. Closing it with unsaved values asks first.
@@ -16,17 +17,11 @@ const FormSheet = ({
   children,
   ...props
 }) => {
-  const {isDirty} = useFormState({control: form.control});
-  const [isDiscarding, setIsDiscarding] = useState(false);
-  useUnloadWarning(isDirty);
+  const {question, requestDiscard} = useDiscardQuestion(form);
   // The question uses the form's own Modal: iOS leaves the outer one presented if two nested Modals unmount together.
-  if (isDiscarding) {
+  if (question) {
     return (
-      <ConfirmSheet
-        {...DISCARD_PROPS}
-        onConfirm={onClose}
-        onClose={() => setIsDiscarding(false)}
-      />
+      <ConfirmSheet {...DISCARD_PROPS} {...question} dismissRef={focusButton} />
     );
   }
   return (
@@ -34,7 +29,7 @@ const FormSheet = ({
       confirmLabel={submitLabel}
       isPending={form.isPending}
       onConfirm={form.submit}
-      onClose={isDirty ? () => setIsDiscarding(true) : onClose}
+      onClose={() => requestDiscard(onClose)}
       {...props}>
       {children}
     </ConfirmSheet>
