@@ -133,7 +133,7 @@ const InvoicesScreen = ({navigation}) => {
   return (
     <TabScreen
       title="Invoices"
-      subtitle={summary && `Next weekly run ${formatDate(summary.nextRunAt)}`}
+      subtitle={summary && `Next run ${formatDate(summary.nextRunAt)}`}
       action={user.role === 'agency' ? runAction : undefined}>
       <PagedList
         query={query}
