@@ -22,6 +22,7 @@ export default async function registerBrowserApp(server) {
   }
   server.get('/app/*', ROUTE_OPTIONS, (request, reply) => {
     const path = request.params['*'];
+    reply.header('vary', 'accept-encoding');
     // File names under assets/ contain a content hash. A path without an extension is a screen.
     return reply.sendFile(
       extname(path) ? path : 'index.html',
