@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import Button from '~components/Common/Button';
 import Column from '~components/Common/Column';
@@ -37,7 +37,8 @@ const TabScreen = ({
   width = 'full',
   children,
 }) => {
-  const isInitialTab = !useNavigation().canGoBack();
+  const isInitialTab =
+    useNavigation().getState().history[0].key === useRoute().key;
   const bell = useUser().hasMembership && <NotificationBell />;
   const header = useIsWide() ? (
     <Row gap="lg" style={styles.titleRow}>
