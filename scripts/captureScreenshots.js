@@ -42,6 +42,9 @@ for (const [name, account, path, viewport = PHONE_VIEWPORT] of [
   await openApp(page, devServer, account, path);
   await page.getByRole('main').waitFor();
   await expect(page.getByRole('progressbar', {name: 'Loading'})).toHaveCount(0);
+  if (name === 'new-request') {
+    await page.getByRole('button', {name: 'Hospice · Day'}).click();
+  }
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.screenshot({
     path: join(PROJECT_DIRECTORY, `docs/screenshots/${name}.png`),

@@ -200,7 +200,7 @@ export function scheduleWaitingWork(timeline, data, now) {
       });
     });
   });
-  timeline.addAction(now - 10 * MINUTE_MS, async () => {
+  timeline.addAction(now - 2 * HOUR_MS, async () => {
     await requestServices(admin, data.departmentB, {
       date: addDays(today, 5),
       preferredProviderId: provider.id,

@@ -76,7 +76,8 @@ const InvoicesScreen = ({navigation}) => {
   const openTab = useOpenTab();
   const [filter, setFilter] = useState(NO_FILTER);
   const [sheet, setSheet] = useState(null);
-  const [isChartVisible, setIsChartVisible] = useState(useIsWide());
+  const isWide = useIsWide();
+  const [isChartVisible = isWide, setIsChartVisible] = useState();
   const search = useDebouncedValue(filter.search.trim()) || undefined;
   const query = useInvoices({...filter, search});
   const {data: summary} = useInvoiceSummary();
