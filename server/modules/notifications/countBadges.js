@@ -33,7 +33,8 @@ export function countBadges(context) {
     ),
     pendingContactCount: countRows(
       actor.role === 'agency',
-      `SELECT 1 FROM users WHERE agency_id = @actorAgencyId AND status = 'pending' AND deleted_at IS NULL
+      `SELECT 1 FROM users INDEXED BY users_pending_index
+       WHERE agency_id = @actorAgencyId AND status = 'pending' AND deleted_at IS NULL
        UNION ALL SELECT 1 FROM units WHERE agency_id = @actorAgencyId AND level = 'institution' AND status = 'pending'`,
     ),
   };

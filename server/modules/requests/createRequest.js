@@ -41,7 +41,7 @@ function insertServices(
        r.start_time, r.end_time, r.qualification, r.rate_cents, @feeCents,
        value ->> 'id', value ->> 'date', value ->> 'startsAt', value ->> 'endsAt', value ->> 'plannedCostCents',
        value ->> 'status', value ->> 'offeredToId', value ->> 'offerExpiresAt'
-     FROM service_requests r CROSS JOIN json_each(@rowsJson) WHERE r.id = @requestId`,
+     FROM service_requests r CROSS JOIN jsonb_each(@rowsJson) WHERE r.id = @requestId`,
     {requestId, feeCents, rowsJson: JSON.stringify(rows)},
   );
 }
