@@ -19,7 +19,7 @@ import {
 } from './time.js';
 
 /** Returns `{date, startsAt, endsAt}` for wall-clock times in `timeZone`. */
-export function resolveOccurrence({date, start, end}, timeZone) {
+function resolveOccurrence({date, start, end}, timeZone) {
   if (start === end) {
     throw new RuleError('The start and end cannot be the same time.', {
       field: 'end',

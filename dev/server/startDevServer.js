@@ -64,6 +64,10 @@ export async function startDevServer({
       target.server.emit(eventName, request, ...eventArguments);
     });
   }
-  const [, {invitationCode}] = await startup;
+  const [, {invitationCode}] = await startup.catch(error => {
+    // An open listener would keep the process running.
+    listener.close();
+    throw error;
+  });
   return Object.assign(devServer, {invitationCode});
 }

@@ -1,6 +1,6 @@
 import createPlugin from 'fastify-plugin';
 import {validatorCompiler} from 'fastify-type-provider-zod';
-import {createContext, runTransaction} from '../core/context.js';
+import {createContext} from '../core/context.js';
 import {runOnce, runOnceAsync} from '../core/idempotency.js';
 import {hashSecret} from '../core/identifiers.js';
 
@@ -58,7 +58,7 @@ function addUseCase(route, handler, options) {
         return call ? runIdempotent(context, call, runUseCase) : runUseCase();
       };
       return isTransactional
-        ? runTransaction(context, () => runAuthorized(runOnce))
+        ? this.queueWrite(context, () => runAuthorized(runOnce))
         : runAuthorized(runOnceAsync);
     },
   });

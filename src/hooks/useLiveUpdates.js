@@ -7,7 +7,7 @@ import {useIsOnline} from '~context/ConnectionContext';
 import {useSession} from '~context/SessionContext';
 import {useNotificationToast} from './useNotifications';
 
-const DEBOUNCE_MS = 120;
+const DEBOUNCE_MS = 80;
 const MAX_WAIT_MS = 2000;
 
 /** Collects topics, and calls `onFlush(topics)` once none has arrived for DEBOUNCE_MS, or after MAX_WAIT_MS. */

@@ -10,7 +10,9 @@ import {createApprovedTimesheet} from './fixture.js';
 
 // PDF.js truncates font buffers with this method, which Node 20 lacks.
 // eslint-disable-next-line no-extend-native
-ArrayBuffer.prototype.transferToFixedLength ??= function truncate(byteLength) {
+ArrayBuffer.prototype.transferToFixedLength ??= function truncateBuffer(
+  byteLength,
+) {
   return this.slice(0, byteLength);
 };
 
