@@ -7,7 +7,9 @@ const createProject = platform => ({
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
   roots: ['<rootDir>/test/app'],
   setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.js'],
-  transformIgnorePatterns: ['node_modules/(?!@?react-native|@react-navigation)'],
+  transformIgnorePatterns: [
+    'node_modules/(?!@?react-native|@react-navigation)',
+  ],
 });
 
 module.exports = {

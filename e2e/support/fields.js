@@ -15,6 +15,8 @@ export async function expectFieldValues(page, valuesByLabel) {
 
 /** Asserts that the field with `label` is marked invalid, and that `expectedText` is shown as a field error. */
 export async function expectFieldError(page, label, expectedText) {
-  await expect(page.getByRole('alert').filter({hasText: expectedText})).toBeVisible();
+  await expect(
+    page.getByRole('alert').filter({hasText: expectedText}),
+  ).toBeVisible();
   await expect(findField(page, label)).toHaveAttribute('aria-invalid', 'true');
 }

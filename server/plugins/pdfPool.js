@@ -9,7 +9,10 @@ const IDLE_TIMEOUT_MS = 30_000;
 /** Adds `context.pdfPool`. Its threads start with the first task, and stop when idle and on close. */
 export default createPlugin(async function registerPdfPool(server) {
   const pdfPool = new Piscina({
-    filename: join(import.meta.dirname, '../modules/documents/pdf/renderInvoicePdf.js'),
+    filename: join(
+      import.meta.dirname,
+      '../modules/documents/pdf/renderInvoicePdf.js',
+    ),
     minThreads: 0,
     maxThreads: Math.min(MAX_THREAD_COUNT, availableParallelism()),
     idleTimeout: IDLE_TIMEOUT_MS,

@@ -11,7 +11,9 @@ const EVENT = {
 };
 
 test('a double tap adds one event, in UTC, to the primary writable calendar', async () => {
-  expect(await Promise.all([calendar.addEvent(EVENT), calendar.addEvent(EVENT)])).toEqual(['added', 'exists']);
+  expect(
+    await Promise.all([calendar.addEvent(EVENT), calendar.addEvent(EVENT)]),
+  ).toEqual(['added', 'exists']);
   expect(device.events).toEqual([
     {
       title: EVENT.title,
@@ -32,13 +34,19 @@ test('an existing event gets a changed location', async () => {
 
 test.each([
   ['was deleted', []],
-  ['has given its id to another event', [{title: 'Dentist', startDate: '2026-01-01T09:00:00.000Z'}]],
+  [
+    'has given its id to another event',
+    [{title: 'Dentist', startDate: '2026-01-01T09:00:00.000Z'}],
+  ],
 ])('an event that %s is added again', async (_, remainingEvents) => {
   await calendar.addEvent(EVENT);
   device.events = [...remainingEvents];
 
   expect(await calendar.addEvent(EVENT)).toBe('added');
-  expect(device.events).toMatchObject([...remainingEvents, {title: EVENT.title}]);
+  expect(device.events).toMatchObject([
+    ...remainingEvents,
+    {title: EVENT.title},
+  ]);
 });
 
 test('addEvent rejects when no calendar is writable', async () => {
@@ -49,7 +57,9 @@ test('addEvent rejects when no calendar is writable', async () => {
 });
 
 test('addEvent succeeds after a failed save', async () => {
-  NativeModules.RNCalendarEvents.saveEvent.mockRejectedValueOnce(new Error('Unable to save event'));
+  NativeModules.RNCalendarEvents.saveEvent.mockRejectedValueOnce(
+    new Error('Unable to save event'),
+  );
 
   await expect(calendar.addEvent(EVENT)).rejects.toThrow('Unable to save');
   expect(await calendar.addEvent(EVENT)).toBe('added');

@@ -32,11 +32,15 @@ async function downloadWithResponse(sendResponse, invoice = INVOICE) {
   return files.storeFile(await download);
 }
 
-const listFilePaths = () => [...device.files.keys()].filter(path => path.endsWith('.pdf'));
+const listFilePaths = () =>
+  [...device.files.keys()].filter(path => path.endsWith('.pdf'));
 
 test('downloads are found by name until clearFiles, which also succeeds without files', async () => {
   const file = await downloadWithResponse(sendPdf);
-  await downloadWithResponse(sendPdf, {id: 'invoice-2', number: 'CS0001-00002'});
+  await downloadWithResponse(sendPdf, {
+    id: 'invoice-2',
+    number: 'CS0001-00002',
+  });
   await files.shareFile(file);
   expect(await files.findFile(describePdfFile(INVOICE))).toEqual(file);
   expect(listFilePaths()).toHaveLength(3);
@@ -50,7 +54,14 @@ test('downloads are found by name until clearFiles, which also succeeds without 
 
 test('a 401 ends the session, and its body is not stored', async () => {
   await expect(
-    downloadWithResponse(response => sendBody(response, 401, 'application/json; charset=utf-8', '{"code":"unauthenticated"}')),
+    downloadWithResponse(response =>
+      sendBody(
+        response,
+        401,
+        'application/json; charset=utf-8',
+        '{"code":"unauthenticated"}',
+      ),
+    ),
   ).rejects.toMatchObject({status: 401, code: 'unauthenticated'});
 
   expect(onExpire).toHaveBeenCalledTimes(1);
@@ -58,11 +69,19 @@ test('a 401 ends the session, and its body is not stored', async () => {
 });
 
 test.each([
-  ['a captive portal’s page', response => sendBody(response, 200, 'text/html', '<html>')],
+  [
+    'a captive portal’s page',
+    response => sendBody(response, 200, 'text/html', '<html>'),
+  ],
   [
     'an interrupted download',
     response =>
-      response.writeHead(200, {'content-type': 'application/pdf', 'content-length': 99}).write('%PDF-', () => response.destroy()),
+      response
+        .writeHead(200, {
+          'content-type': 'application/pdf',
+          'content-length': 99,
+        })
+        .write('%PDF-', () => response.destroy()),
   ],
   [
     'a download that ends after sign-out',
@@ -72,7 +91,9 @@ test.each([
     },
   ],
 ])('%s is not stored', async (_, sendResponse) => {
-  await expect(downloadWithResponse(sendResponse)).rejects.toMatchObject({code: 'unreachable'});
+  await expect(downloadWithResponse(sendResponse)).rejects.toMatchObject({
+    code: 'unreachable',
+  });
 
   expect(onExpire).not.toHaveBeenCalled();
   expect(await files.findFile(describePdfFile(INVOICE))).toBeNull();
@@ -85,7 +106,11 @@ test('a download is cancelled 15 seconds after its last data', async () => {
   const [, taskId] = ReactNativeBlobUtil.fetchBlob.mock.lastCall;
 
   jest.advanceTimersByTime(REQUEST_TIMEOUT_MS - 1);
-  DeviceEventEmitter.emit('ReactNativeBlobUtilProgress', {taskId, written: 1, total: 2});
+  DeviceEventEmitter.emit('ReactNativeBlobUtilProgress', {
+    taskId,
+    written: 1,
+    total: 2,
+  });
   jest.advanceTimersByTime(REQUEST_TIMEOUT_MS - 1);
   expect(ReactNativeBlobUtil.cancelRequest).not.toHaveBeenCalled();
   jest.advanceTimersByTime(1);
@@ -102,5 +127,7 @@ test('sharing uses a copy in the cache directory, and closing the share sheet is
   await files.shareFile(file);
 
   const [{url, urls = [url]}] = RNShare.open.mock.lastCall;
-  expect(urls).toEqual([expect.stringMatching(/^file:\/\/\/cache\/.+\/CS0001-00001\.pdf$/)]);
+  expect(urls).toEqual([
+    expect.stringMatching(/^file:\/\/\/cache\/.+\/CS0001-00001\.pdf$/),
+  ]);
 });

@@ -12,7 +12,9 @@ test('a token is readable until it is cleared', async () => {
 
 test('the token of a previous installation is removed, also when the first attempt fails', async () => {
   device.credentials = {username: 'session', password: 'previous-token'};
-  NativeModules.RNKeychainManager.resetGenericPasswordForOptions.mockRejectedValueOnce(new Error('Keychain is locked'));
+  NativeModules.RNKeychainManager.resetGenericPasswordForOptions.mockRejectedValueOnce(
+    new Error('Keychain is locked'),
+  );
 
   await expect(tokenStorage.readToken()).rejects.toThrow('locked');
   expect(await tokenStorage.readToken()).toBeNull();

@@ -1,6 +1,9 @@
 /** Sends `action` with the service's version; resolves to `{status, body}` for any status. */
 export function sendAction(account, action, {id, version}, fields) {
-  return account.send('POST', `/services/${id}/${action}`, {version, ...fields});
+  return account.send('POST', `/services/${id}/${action}`, {
+    version,
+    ...fields,
+  });
 }
 
 /** Like sendAction, but resolves to the service and rejects on a refusal. */

@@ -27,7 +27,10 @@ const CSV_OPTIONS = {
   escape_formulas: true,
   // A negative amount starts like a formula, and must stay a number.
   cast: {
-    number: hundredths => ({value: formatHundredths(hundredths), escape_formulas: false}),
+    number: hundredths => ({
+      value: formatHundredths(hundredths),
+      escape_formulas: false,
+    }),
   },
 };
 

@@ -10,13 +10,20 @@ import {loadPdf} from './invoicePdfs.js';
  * pace. addReadStream would retain every stream until the archive ends.
  */
 async function appendEntry(zipFile, name, options, stream) {
-  const provideStream = await new Promise(resolve => zipFile.addReadStreamLazy(name, options, resolve));
+  const provideStream = await new Promise(resolve =>
+    zipFile.addReadStreamLazy(name, options, resolve),
+  );
   provideStream(null, stream);
   await finished(stream);
 }
 
 async function writeEntries(context, zipFile, invoices) {
-  await appendEntry(zipFile, 'invoices.csv', {mtime: new Date(context.now)}, createCsvStream(invoices));
+  await appendEntry(
+    zipFile,
+    'invoices.csv',
+    {mtime: new Date(context.now)},
+    createCsvStream(invoices),
+  );
   for await (const invoice of invoices) {
     if (!invoice.isPartial) {
       await appendEntry(

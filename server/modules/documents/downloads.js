@@ -1,5 +1,8 @@
 import {setImmediate} from 'node:timers/promises';
-import {describeExportFile, describePdfFile} from '../../../domain/documents.js';
+import {
+  describeExportFile,
+  describePdfFile,
+} from '../../../domain/documents.js';
 import {assertPermission} from '../../core/errors.js';
 import {selectInvoiceIdPage} from '../invoices/listInvoices.js';
 import {getVisibleInvoice} from '../invoices/queries.js';
@@ -21,8 +24,10 @@ function setAttachmentHeaders(reply, {name, type}) {
  * meanwhile. Each page is read in full, so no statement stays open across an await.
  */
 function createInvoiceIterable(context, {from, to}) {
-  const selectIds = cursor => selectInvoiceIdPage(context, {from, to, cursor, limit: EXPORT_PAGE_SIZE});
-  const readInvoices = page => page.items.map(id => getVisibleInvoice(context, id));
+  const selectIds = cursor =>
+    selectInvoiceIdPage(context, {from, to, cursor, limit: EXPORT_PAGE_SIZE});
+  const readInvoices = page =>
+    page.items.map(id => getVisibleInvoice(context, id));
   const firstPage = selectIds();
   return {
     async *[Symbol.asyncIterator]() {
@@ -40,7 +45,10 @@ function createInvoiceIterable(context, {from, to}) {
 
 export async function downloadInvoicePdf(context, {id}, {reply}) {
   const invoice = getVisibleInvoice(context, id);
-  assertPermission(!invoice.isPartial, 'This PDF also has lines of units that you do not plan for.');
+  assertPermission(
+    !invoice.isPartial,
+    'This PDF also has lines of units that you do not plan for.',
+  );
   const content = await loadPdf(context, id);
   setAttachmentHeaders(reply, describePdfFile(invoice));
   return content;
@@ -49,5 +57,7 @@ export async function downloadInvoicePdf(context, {id}, {reply}) {
 export function exportInvoices(context, input, {reply}) {
   const invoices = createInvoiceIterable(context, input);
   setAttachmentHeaders(reply, describeExportFile(input));
-  return input.format === 'csv' ? createCsvStream(invoices) : createZipStream(context, invoices);
+  return input.format === 'csv'
+    ? createCsvStream(invoices)
+    : createZipStream(context, invoices);
 }

@@ -1,5 +1,9 @@
 import {runTransaction} from '../../core/context.js';
-import {executeStatement, selectValue, selectValues} from '../../database/statements.js';
+import {
+  executeStatement,
+  selectValue,
+  selectValues,
+} from '../../database/statements.js';
 import {findInvoice} from '../invoices/queries.js';
 
 const BATCH_SIZE = 24;
@@ -23,7 +27,11 @@ function storePdfs(context, pdfs) {
 }
 
 function findStoredPdf(context, invoiceId) {
-  return selectValue(context, 'SELECT content FROM invoice_pdfs WHERE invoice_id = @invoiceId', {invoiceId});
+  return selectValue(
+    context,
+    'SELECT content FROM invoice_pdfs WHERE invoice_id = @invoiceId',
+    {invoiceId},
+  );
 }
 
 /** Resolves to an invoice's stored PDF, and renders it first if the job has not. It checks no access. */
@@ -52,7 +60,9 @@ async function renderBatch(context, invoiceIds) {
       }
     }
   }
-  await Promise.all(Array.from({length: context.pdfPool.maxThreads}, renderRemaining));
+  await Promise.all(
+    Array.from({length: context.pdfPool.maxThreads}, renderRemaining),
+  );
   return pdfs;
 }
 

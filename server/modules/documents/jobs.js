@@ -1,5 +1,9 @@
 import {renderPendingPdfs} from './invoicePdfs.js';
 
 export default async function registerDocumentJobs(server) {
-  server.jobs.addJob({name: 'renderPendingPdfs', order: 30, run: renderPendingPdfs});
+  server.jobs.addJob({
+    name: 'renderPendingPdfs',
+    order: 30,
+    run: renderPendingPdfs,
+  });
 }

@@ -10,7 +10,8 @@ export default async function registerDocumentRoutes(server) {
     access: READERS,
   });
   server.addUseCase('GET /invoice-exports', exportInvoices, {
-    summary: 'Download the invoices of a period as a CSV, or as a ZIP with their PDFs',
+    summary:
+      'Download the invoices of a period as a CSV, or as a ZIP with their PDFs',
     access: READERS,
     query: exportSchema,
   });

@@ -15,7 +15,11 @@ const CallButton = ({phone, name}) => {
   if (!phone) {
     return null;
   }
-  const props = {icon: 'phone-outline', 'aria-label': `Call ${name}`, onPress: () => dialPhone(phone)};
+  const props = {
+    icon: 'phone-outline',
+    'aria-label': `Call ${name}`,
+    onPress: () => dialPhone(phone),
+  };
   return width / fontScale >= MIN_WIDTH_FOR_LABEL ? (
     <Button variant="secondary" isCompact label="Call" {...props} />
   ) : (

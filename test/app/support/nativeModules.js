@@ -39,10 +39,12 @@ Object.assign(NativeModules, {
     // The first name is Android's, the second iOS's.
     findById: async id => device.events[id] ?? null,
     findEventById: async id => device.events[id] ?? null,
-    saveEvent: jest.fn(async (title, {id = device.events.length, ...details}) => {
-      device.events[id] = {...device.events[id], title, ...details};
-      return String(id);
-    }),
+    saveEvent: jest.fn(
+      async (title, {id = device.events.length, ...details}) => {
+        device.events[id] = {...device.events[id], title, ...details};
+        return String(id);
+      },
+    ),
   },
   RNCConfigModule: {getConfig: () => ({config: {API_URL: device.apiUrl}})},
   RNCDatePicker: {open: jest.fn()},

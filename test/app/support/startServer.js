@@ -12,7 +12,10 @@ export async function startServer() {
     url,
     /** Empties the server, freezes its clock at `now`, and resolves to the result of createBaseData. */
     async resetData(now) {
-      const {invitationCode} = await anonymous.post('/dev/reset', {seed: false, now});
+      const {invitationCode} = await anonymous.post('/dev/reset', {
+        seed: false,
+        now,
+      });
       return createBaseData(anonymous, invitationCode);
     },
     async stop() {

@@ -1,7 +1,14 @@
 import {formatDateRange, getWeekNumber} from '../../../../domain/dates.js';
 import {replaceMissingGlyphs} from './fonts.js';
 import {formatFullDate, getDocumentTitle} from './format.js';
-import {addBoxPath, drawParagraph, drawRow, drawRule, measureRow, reserveHeight} from './layout.js';
+import {
+  addBoxPath,
+  drawParagraph,
+  drawRow,
+  drawRule,
+  measureRow,
+  reserveHeight,
+} from './layout.js';
 import {CELL_PADDING, COLORS, SECTION_GAP} from './style.js';
 
 const PARTY_WIDTH = 235;
@@ -28,7 +35,8 @@ function drawParty(document, party, {label, x, top}) {
     {text: address, style: 'body'},
     {text: [postalCode, city].filter(Boolean).join(' '), style: 'body'},
     {
-      text: chamberOfCommerceNo && `Chamber of Commerce no. ${chamberOfCommerceNo}`,
+      text:
+        chamberOfCommerceNo && `Chamber of Commerce no. ${chamberOfCommerceNo}`,
       style: 'note',
     },
     {text: vatNo && `VAT no. ${vatNo}`, style: 'note'},
@@ -36,7 +44,9 @@ function drawParty(document, party, {label, x, top}) {
   document.y = top;
   cells
     .filter(cell => cell.text)
-    .forEach(cell => drawRow(document, [{...cell, x, width: PARTY_WIDTH}], 0.75));
+    .forEach(cell =>
+      drawRow(document, [{...cell, x, width: PARTY_WIDTH}], 0.75),
+    );
   return document.y;
 }
 
@@ -74,11 +84,23 @@ function drawDates(document, {issueDate, dueDate, periodStart, periodEnd}) {
 function drawCorrection(document, invoice) {
   const {creditedInvoiceNumber, creditReason, replacedInvoiceNumber} = invoice;
   if (creditedInvoiceNumber) {
-    drawParagraph(document, `Credits invoice ${creditedInvoiceNumber} in full.`, 'strong');
-    drawParagraph(document, `Reason: ${replaceMissingGlyphs(creditReason)}`, 'body');
+    drawParagraph(
+      document,
+      `Credits invoice ${creditedInvoiceNumber} in full.`,
+      'strong',
+    );
+    drawParagraph(
+      document,
+      `Reason: ${replaceMissingGlyphs(creditReason)}`,
+      'body',
+    );
     document.y += SECTION_GAP;
   } else if (replacedInvoiceNumber) {
-    drawParagraph(document, `Replaces invoice ${replacedInvoiceNumber}, which has been credited.`, 'strong');
+    drawParagraph(
+      document,
+      `Replaces invoice ${replacedInvoiceNumber}, which has been credited.`,
+      'strong',
+    );
     document.y += SECTION_GAP;
   }
 }

@@ -30,7 +30,10 @@ export function drawPaymentCode(document, invoice, {left, top, size}) {
     [{data: buildPayload(invoice), mode: 'byte'}],
     {errorCorrectionLevel: 'M'},
   );
-  document.save().translate(left, top).scale(size / modules.size);
+  document
+    .save()
+    .translate(left, top)
+    .scale(size / modules.size);
   // One rectangle per horizontal run of dark modules.
   for (let row = 0; row < modules.size; row += 1) {
     let runLength = 0;
