@@ -9,14 +9,14 @@ const MAX_BATCH_SIZE = 16;
  * one fsync. Each runs in its own savepoint, so one that throws changes nothing and affects no other.
  */
 export function createWriteQueue(dependencies) {
-  const {database} = dependencies;
-  const runInSavepoint = database.transaction(callback => callback());
   const pendingWrites = [];
 
   /** Returns the function that settles the write's promise. */
   function applyWrite(batchContext, {context, callback, resolve, reject}) {
+    const {database} = batchContext;
     try {
-      const result = runInSavepoint(callback);
+      // Inside a transaction, this is a savepoint.
+      const result = database.transaction(callback)();
       context.signals.forEach(signal => batchContext.signals.push(signal));
       return () => resolve(result);
     } catch (error) {
