@@ -10,7 +10,7 @@ module.exports = {
   ],
   plugins: ['import'],
   env: {es2022: true, node: true},
-  ignorePatterns: ['dist/', 'android/', 'ios/', '!.*.js'],
+  ignorePatterns: ['android/', 'ios/', '!.*.js'],
   settings: {
     'import/resolver': {'babel-module': {}},
     'import/ignore': ['node_modules'],
